@@ -1,0 +1,22 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '../Services';
+import { createPhoneDatePicker } from './datePicker';
+import { getDeviceLocale } from './deviceLocale';
+import { playHaptic } from './haptics';
+import { createPhonePhotoStore } from './photoStore';
+import { createPhoneRepository } from './repository';
+
+export function createPhoneServices(): Services {
+  const photoStore = createPhonePhotoStore();
+
+  return {
+    repository: createPhoneRepository(photoStore),
+    photoStore,
+    clock: { getCurrentTime: () => new Date() },
+    datePicker: createPhoneDatePicker(),
+    generateId: randomUUID,
+    getDeviceLocale,
+    playHaptic,
+  };
+}
