@@ -1,0 +1,18 @@
+export const validation = {
+  required: 'Fill this in to save.',
+  invalid: 'Check this value.',
+  numberRequired: 'Enter a number.',
+  notANumber: 'Use digits only, like 12 or 1.5.',
+  ambiguousNumber: 'Type it without a thousands separator, like 1200.',
+  wholeNumber: 'Enter a whole number.',
+  minimum: 'Enter {{limit}} or more.',
+  exclusiveMinimum: 'Enter a number above {{limit}}.',
+  maximum: 'Enter {{limit}} or less.',
+  tooManyDecimals: 'Use at most {{limit}} decimal places.',
+  textTooLong: 'Use {{limit}} characters or fewer.',
+  invalidColor: 'Use six hex digits, like #7F9B63.',
+  finishBeforeStart: 'The finish date must be on or after the start date.',
+  leftoverTooLarge: 'The stash holds {{limit}} g for this project. The leftover must be less.',
+  usageTooLarge: 'A project can use up to {{limit}} g or {{limit}} m of one yarn.',
+  intervalRequired: 'Say how many rows apart they are.',
+};

@@ -1,0 +1,83 @@
+import type { projects as english } from '../en/projects';
+
+export const projects: typeof english = {
+  activeCount: '{{activeCount}} 件正在织',
+  noneActive: '棒针正空着',
+  newProject: '新作品',
+  editProject: '编辑作品',
+  deleteProject: '删除作品',
+  startProject: '开始一个作品',
+  planProject: '计划一个作品',
+  showActive: '查看进行中的作品',
+  keepCounting: '继续计数',
+  rows_one: '行',
+  rows_other: '行',
+  knitting: '编织时长',
+  castOn: '起针',
+  markFinished: '标记完成',
+  reopen: '重新开始',
+  castOnDate: '{{date}}起针',
+  finishedDate: '{{date}}完成',
+  deleteMessage: '它的计数器、时间、成本、尺寸和照片会一并删除，且无法撤销。',
+  deleteMessageWithYarn: '{{grams}} 毛线会退回毛线库。计数器、时间、成本、尺寸和照片会一并删除，且无法撤销。',
+  status: {
+    active: '进行中',
+    planned: '计划中',
+    finished: '已完成',
+    frogged: '已拆',
+  },
+  empty: {
+    active: {
+      title: '还没有在织的作品',
+      message: '开始一个作品，记下行数、用线、时间和成本。',
+    },
+    planned: {
+      title: '还没有计划',
+      message: '先记下想织的，准备好了再起针。',
+    },
+    finished: {
+      title: '还没有完成的作品',
+      message: '收针后标记完成，作品就会留在这里。',
+    },
+    frogged: {
+      title: '没有拆掉的作品',
+      message: '拆掉的作品会在这里保留记录，毛线退回毛线库。',
+    },
+  },
+  fields: {
+    namePlaceholder: '想织什么？',
+    patternName: '图解',
+    needle: '针号',
+    status: '状态',
+    startDate: '开始日期',
+    finishDate: '完成日期',
+  },
+  frog: {
+    title: '拆掉这个作品',
+    message: '每款毛线退回毛线库多少？计数器、时间和备注都会保留。',
+    hint: '共用了 {{grams}}。无法再用请填 0。',
+    confirm: '拆掉作品',
+  },
+  summary: {
+    title: '收针啦',
+    open: '完工小结',
+    period: '{{start}}至{{finish}}',
+    days_one: '{{count}} 天',
+    days_other: '{{count}} 天',
+    yarnLength: '用线 {{length}}',
+  },
+  measurements: {
+    title: '尺寸',
+    add: '添加尺寸',
+    edit: '编辑尺寸',
+    size: '大小',
+    placeholder: '胸围',
+    empty: '记下胸围、袖长或脚长。',
+    deleted: '尺寸已删除',
+  },
+  notes: {
+    title: '备注和照片',
+    edit: '编辑备注和照片',
+    empty: '记下改动之处，方便下次参考。',
+  },
+};

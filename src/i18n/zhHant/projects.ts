@@ -1,0 +1,83 @@
+import type { projects as english } from '../en/projects';
+
+export const projects: typeof english = {
+  activeCount: '{{activeCount}} 件編織中',
+  noneActive: '棒針正空著',
+  newProject: '新作品',
+  editProject: '編輯作品',
+  deleteProject: '刪除作品',
+  startProject: '開始一件作品',
+  planProject: '計畫一件作品',
+  showActive: '查看編織中的作品',
+  keepCounting: '繼續計數',
+  rows_one: '段',
+  rows_other: '段',
+  knitting: '編織時間',
+  castOn: '起針',
+  markFinished: '標示完成',
+  reopen: '重新開始',
+  castOnDate: '{{date}}起針',
+  finishedDate: '{{date}}完成',
+  deleteMessage: '它的計數器、時間、成本、尺寸和照片會一併刪除，且無法復原。',
+  deleteMessageWithYarn: '{{grams}} 毛線會退回毛線庫。計數器、時間、成本、尺寸和照片會一併刪除，且無法復原。',
+  status: {
+    active: '編織中',
+    planned: '計畫中',
+    finished: '已完成',
+    frogged: '已拆掉',
+  },
+  empty: {
+    active: {
+      title: '還沒有編織中的作品',
+      message: '開始一件作品，記錄段數、用線、時間和成本。',
+    },
+    planned: {
+      title: '還沒有計畫',
+      message: '先記下想織的，準備好了再起針。',
+    },
+    finished: {
+      title: '還沒有完成的作品',
+      message: '收針後標示完成，作品就會留在這裡。',
+    },
+    frogged: {
+      title: '沒有拆掉的作品',
+      message: '拆掉的作品會在這裡保留紀錄，毛線退回毛線庫。',
+    },
+  },
+  fields: {
+    namePlaceholder: '想織什麼？',
+    patternName: '織圖',
+    needle: '針號',
+    status: '狀態',
+    startDate: '開始日期',
+    finishDate: '完成日期',
+  },
+  frog: {
+    title: '拆掉這件作品',
+    message: '每款毛線要退回毛線庫多少？計數器、時間和備註都會保留。',
+    hint: '共用了 {{grams}}。無法再用請填 0。',
+    confirm: '拆掉作品',
+  },
+  summary: {
+    title: '收針完工',
+    open: '完工摘要',
+    period: '{{start}}至{{finish}}',
+    days_one: '{{count}} 天',
+    days_other: '{{count}} 天',
+    yarnLength: '用線 {{length}}',
+  },
+  measurements: {
+    title: '尺寸',
+    add: '新增尺寸',
+    edit: '編輯尺寸',
+    size: '大小',
+    placeholder: '胸圍',
+    empty: '記下胸圍、袖長或腳長。',
+    deleted: '已刪除尺寸',
+  },
+  notes: {
+    title: '備註與照片',
+    edit: '編輯備註與照片',
+    empty: '記下修改的地方，方便下次參考。',
+  },
+};
