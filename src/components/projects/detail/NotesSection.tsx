@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import { EmptyRow } from '@/components/common/content/EmptyRow';
+import { Section } from '@/components/common/content/Section';
+import { TextButton } from '@/components/common/controls/TextButton';
+import type { Project } from '@/domain/schemas/project';
+
+interface NotesSectionProps {
+  project: Project;
+}
+
+export function NotesSection({ project }: NotesSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function handleEdit(): void {
+    navigation.navigate('ProjectEditor', { projectId: project.id });
+  }
+
+  return (
+    <Section
+      title={t('projects.notes.title')}
+      action={
+        <TextButton
+          label={t('common.edit')}
+          accessibilityLabel={t('projects.notes.edit')}
+          onPress={handleEdit}
+        />
+      }
+    >
+      {project.notes.trim() === '' ? (
+        <EmptyRow message={t('projects.notes.empty')} onPress={handleEdit} />
+      ) : (
+        <AppText selectable>{project.notes}</AppText>
+      )}
+    </Section>
+  );
+}
