@@ -1,0 +1,68 @@
+import { test } from '../support/fixtures';
+
+async function openCounter(app, t, scenarioName = 'demo') {
+  await app.openScenario(scenarioName);
+  await app.openTab('projects');
+  await app.pressRow(t('projects.keepCounting'));
+}
+
+test('counter at a reminder and at its target', async ({ app, t }) => {
+  await openCounter(app, t);
+  await app.captureState('counter-reminder');
+  await app.pressButton(t('time.startTimer'));
+  await app.pressButton(t('counter.edit'));
+  await app.fillField(t('counter.fields.value'), '68');
+  await app.captureState('counter-editor');
+  await app.pressButton(t('common.save'));
+  await app.captureState('counter-target');
+});
+
+test('counter without a target', async ({ app }) => {
+  await app.openScenario('demo');
+  await app.openTab('projects');
+  await app.pressRow('Night Socks');
+  await app.pressRow('First sock');
+  await app.captureState('counter-plain');
+});
+
+test('counter with extreme values', async ({ app, t }) => {
+  await openCounter(app, t, 'extreme');
+  await app.captureState('counter-extreme');
+  await app.pressRow('+');
+  await app.captureState('counter-due-reminders');
+});
+
+test('counter in a split screen', async ({ app, page, t }) => {
+  await page.setViewportSize({ width: page.viewportSize().width, height: 400 });
+  await openCounter(app, t);
+  await app.captureState('counter-split-screen');
+});
+
+test('counter reset', async ({ app, t }) => {
+  await openCounter(app, t);
+  await app.pressButton(t('counter.reset.action'));
+  await app.captureState('counter-reset-dialog');
+  await app.pressButton(t('counter.reset.confirm'));
+  await app.captureState('counter-reset-undo');
+});
+
+test('counter deletion', async ({ app, t }) => {
+  await openCounter(app, t);
+  await app.pressButton(t('counter.edit'));
+  await app.pressButton(t('common.delete'));
+  await app.captureState('counter-delete-dialog');
+});
+
+test('counter sheets', async ({ app, t }) => {
+  await openCounter(app, t);
+  await app.pressButton(t('counter.history.title'));
+  await app.captureState('counter-history');
+  await app.pressButton(t('common.close'));
+  await app.pressRow('Right sleeve');
+  await app.captureState('counter-second-menu');
+  await app.pressButton(t('common.close'));
+  await app.pressButton(t('counter.reminders.title'));
+  await app.captureState('counter-reminders');
+  await app.pressRow('Decrease both ends');
+  await app.captureState('counter-reminder-editor');
+});
