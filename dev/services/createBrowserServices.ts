@@ -2,6 +2,7 @@ import { createEmptyDatabase } from '@/domain/database';
 import type { Services } from '@/services/Services';
 import { createReplicatedRepository } from '@/storage/replicatedRepository';
 
+import { createBrowserBackupFiles } from './backupFiles';
 import { BrowserCalendar } from './BrowserCalendar';
 import { getBrowserLocale } from './deviceLocale';
 import { createLocalStorageStore } from './localStorageStore';
@@ -19,6 +20,7 @@ export async function createBrowserServices(): Promise<Services> {
       hasPhotoFiles: () => photoStore.listPhotoPaths().length > 0,
     }),
     photoStore,
+    backupFiles: createBrowserBackupFiles(),
     clock: { getCurrentTime: () => new Date() },
     datePicker: { kind: 'inline', Calendar: BrowserCalendar },
     generateId: () => crypto.randomUUID(),

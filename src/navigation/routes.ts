@@ -19,6 +19,16 @@ export type StackRoutes = {
   FinishSummary: { projectId: string };
   TimeLog: { projectId: string };
   Counter: { counterId: string };
+  Gauge: undefined;
+  YarnUsage: undefined;
+  Shaping: undefined;
+  HeldDouble: undefined;
+  NeedleSizes: undefined;
+  UnitConverter: undefined;
+  SubstitutionNotes: undefined;
+  SubstitutionNoteEditor: { noteId?: string };
+  Charts: undefined;
+  ChartEditor: { chartId: string };
 };
 
 export type RouteProps<RouteName extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, RouteName>;

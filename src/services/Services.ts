@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { DeviceLocale } from '@/domain/locale';
 import type { Repository } from '@/storage/Repository';
 
+import type { BackupFiles } from './BackupFiles';
 import type { PhotoStore } from './PhotoStore';
 
 export interface Clock {
@@ -29,6 +30,7 @@ export type DatePicker =
 export interface Services {
   repository: Repository;
   photoStore: PhotoStore;
+  backupFiles: BackupFiles;
   clock: Clock;
   datePicker: DatePicker;
   generateId: () => string;

@@ -4,11 +4,16 @@ import type { Database } from '@/domain/database';
 import type { Services } from '@/services/Services';
 
 import type { ActionContext } from './ActionContext';
+import { createChartActions, type ChartActions } from './actions/chartActions';
 import { type CounterStoreActions, createCounterActions } from './actions/counterActions';
 import { createProjectActions, type ProjectActions } from './actions/projectActions';
 import { createProjectRecordActions, type ProjectRecordActions } from './actions/projectRecordActions';
 import { createReminderActions, type ReminderActions } from './actions/reminderActions';
 import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
+import {
+  createSubstitutionNoteActions,
+  type SubstitutionNoteActions,
+} from './actions/substitutionNoteActions';
 import { createTimerActions, type TimerActions } from './actions/timerActions';
 import { createUsageActions, type UsageActions } from './actions/usageActions';
 import { createYarnActions, type YarnActions } from './actions/yarnActions';
@@ -20,6 +25,8 @@ export interface AppActions
     ProjectRecordActions,
     ReminderActions,
     SettingsActions,
+    ChartActions,
+    SubstitutionNoteActions,
     TimerActions,
     UsageActions,
     YarnActions {
@@ -52,6 +59,8 @@ export function createAppStore({ repository, photoStore, clock, generateId }: St
       ...createProjectRecordActions(context),
       ...createReminderActions(context),
       ...createSettingsActions(context),
+      ...createChartActions(context),
+      ...createSubstitutionNoteActions(context),
       ...createTimerActions(context),
       ...createUsageActions(context),
       ...createYarnActions(context),

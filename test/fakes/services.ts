@@ -1,3 +1,4 @@
+import { createFakeBackupFiles } from './backupFiles';
 import { createFakeClock } from './clock';
 import { createFakePhotoStore } from './photoStore';
 import { createInMemoryRepository } from './repository';
@@ -9,6 +10,7 @@ export function createFakeServices(tables = {}) {
   return {
     repository: createInMemoryRepository(tables),
     photoStore: createFakePhotoStore(),
+    backupFiles: createFakeBackupFiles(),
     clock: createFakeClock(),
     datePicker: { kind: 'dialog', openDialog: jest.fn() },
     generateId: () => `generated-${++idCount}`,

@@ -1,7 +1,9 @@
 import { createEmptyDatabase, type Database } from '@/domain/database';
 
+import { createDemoCharts } from './charts';
 import { createDemoCounters } from './counters';
 import { createDemoProjects } from './projects';
+import { createDemoSubstitutionNotes } from './substitutionNotes';
 import { createDemoTimeEntries } from './timeEntries';
 import { createDemoYarns } from './yarns';
 
@@ -12,6 +14,8 @@ export function createDemoDatabase(now: Date): Database {
     ...createDemoYarns(now),
     ...createDemoProjects(now),
     ...createDemoCounters(now),
+    pixelCharts: createDemoCharts(now),
+    substitutionNotes: createDemoSubstitutionNotes(now),
     timeEntries: createDemoTimeEntries(now),
   };
 }

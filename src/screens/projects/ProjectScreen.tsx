@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProjectChartsSection } from '@/components/charts/ProjectChartsSection';
 import { CoverScreen } from '@/components/common/layout/CoverScreen';
 import { MissingRecordScreen } from '@/components/common/layout/MissingRecordScreen';
 import { CountersSection } from '@/components/counter/CountersSection';
@@ -65,6 +66,7 @@ export function ProjectScreen({ route, navigation }: RouteProps<'Project'>): Rea
       <TimeSection projectId={projectId} />
       <MoneySection project={project} />
       <NotesSection project={project} />
+      <ProjectChartsSection projectId={projectId} />
     </CoverScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupSection } from '@/components/backup/BackupSection';
 import { Screen } from '@/components/common/layout/Screen';
 import { ScrollContent } from '@/components/common/layout/ScrollContent';
 import { TabHeader } from '@/components/common/layout/TabHeader';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollContent>
         <PreferenceSections />
         <CurrencyRow />
+        <BackupSection />
       </ScrollContent>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../Services';
+import { createPhoneBackupFiles } from './backupFiles';
 import { createPhoneDatePicker } from './datePicker';
 import { getDeviceLocale } from './deviceLocale';
 import { playHaptic } from './haptics';
@@ -13,6 +14,7 @@ export function createPhoneServices(): Services {
   return {
     repository: createPhoneRepository(photoStore),
     photoStore,
+    backupFiles: createPhoneBackupFiles(),
     clock: { getCurrentTime: () => new Date() },
     datePicker: createPhoneDatePicker(),
     generateId: randomUUID,

@@ -1,0 +1,5 @@
+import type { SubstitutionNote } from '@/domain/schemas/substitutionNote';
+
+export function createDemoSubstitutionNotes(_now: Date): SubstitutionNote[] {
+  return [];
+}

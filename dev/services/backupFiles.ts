@@ -1,0 +1,5 @@
+import type { BackupFiles } from '@/services/BackupFiles';
+
+export function createBrowserBackupFiles(): BackupFiles {
+  return {};
+}

@@ -1,0 +1,1 @@
+export { MissingRecordScreen as ChartEditorScreen } from '@/components/common/layout/MissingRecordScreen';

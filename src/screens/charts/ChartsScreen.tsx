@@ -1,0 +1,1 @@
+export { MissingRecordScreen as ChartsScreen } from '@/components/common/layout/MissingRecordScreen';

@@ -1,0 +1,1 @@
+export { MissingRecordScreen as GaugeScreen } from '@/components/common/layout/MissingRecordScreen';

@@ -1,0 +1,1 @@
+export { MissingRecordScreen as HeldDoubleScreen } from '@/components/common/layout/MissingRecordScreen';

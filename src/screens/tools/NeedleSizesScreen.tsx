@@ -1,0 +1,1 @@
+export { MissingRecordScreen as NeedleSizesScreen } from '@/components/common/layout/MissingRecordScreen';

@@ -1,0 +1,1 @@
+export { MissingRecordScreen as ShapingScreen } from '@/components/common/layout/MissingRecordScreen';

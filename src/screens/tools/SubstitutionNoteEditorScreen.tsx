@@ -1,0 +1,1 @@
+export { MissingRecordScreen as SubstitutionNoteEditorScreen } from '@/components/common/layout/MissingRecordScreen';

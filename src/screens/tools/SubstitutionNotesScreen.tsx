@@ -1,0 +1,1 @@
+export { MissingRecordScreen as SubstitutionNotesScreen } from '@/components/common/layout/MissingRecordScreen';

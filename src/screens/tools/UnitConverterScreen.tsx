@@ -1,0 +1,1 @@
+export { MissingRecordScreen as UnitConverterScreen } from '@/components/common/layout/MissingRecordScreen';

@@ -1,0 +1,1 @@
+export { MissingRecordScreen as YarnUsageScreen } from '@/components/common/layout/MissingRecordScreen';

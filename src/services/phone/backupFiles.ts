@@ -1,0 +1,5 @@
+import type { BackupFiles } from '../BackupFiles';
+
+export function createPhoneBackupFiles(): BackupFiles {
+  return {};
+}
