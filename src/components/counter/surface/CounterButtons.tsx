@@ -12,19 +12,19 @@ import { UndoButton } from '../history/UndoButton';
 
 interface CounterButtonsProps {
   counter: Counter;
-  /** Uses smaller buttons, and includes Undo because the history panel has no room. */
+  hasUndo: boolean;
   isCompact: boolean;
   onEdit: () => void;
 }
 
-export function CounterButtons({ counter, isCompact, onEdit }: CounterButtonsProps): ReactNode {
+export function CounterButtons({ counter, hasUndo, isCompact, onEdit }: CounterButtonsProps): ReactNode {
   const { t } = useTranslation();
   const confirmReset = useCounterReset(counter);
   const size = isCompact ? 'regular' : 'large';
 
   return (
     <View pointerEvents="box-none" className="flex-row justify-center gap-4">
-      {isCompact && <UndoButton counterId={counter.id} variant="secondary" />}
+      {hasUndo && <UndoButton counterId={counter.id} variant="secondary" />}
       <IconButton
         icon={RotateCcw}
         label={t('counter.reset.action')}

@@ -54,7 +54,12 @@ export function CountingSurface({ counter, onEdit }: CountingSurfaceProps): Reac
         style={{ marginBottom: insets.bottom }}
       >
         <NextRowCaption counter={counter} isCompact={!layout.isSpacious} />
-        <CounterButtons counter={counter} isCompact={!layout.isSpacious} onEdit={onEdit} />
+        <CounterButtons
+          counter={counter}
+          hasUndo={layout.needsUndoButton}
+          isCompact={!layout.isSpacious}
+          onEdit={onEdit}
+        />
         {layout.hasSecondCounter && (
           <SecondCounterPanel projectId={counter.projectId} mainCounterId={counter.id} />
         )}

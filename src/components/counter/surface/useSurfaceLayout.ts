@@ -23,6 +23,8 @@ interface SurfaceLayout {
   numberHeight: number;
   hasTimer: boolean;
   hasHistoryPanel: boolean;
+  /** True when the window is too short for the history panel, which otherwise holds Undo. */
+  needsUndoButton: boolean;
   /** The number of one-line banners that fit above the number. */
   bannerCapacity: number;
   hasSecondCounter: boolean;
@@ -48,8 +50,8 @@ export function useSurfaceLayout(bannerCount: number): SurfaceLayout {
   const lowerSpace = (surfaceHeight - numberHeight - upperHeight) / contentScale;
 
   const hasTimer = upperSpace >= TIMER_HEIGHT + BANNER_HEIGHT;
-  const hasHistoryPanel =
-    upperSpace >= TIMER_HEIGHT + HISTORY_PANEL_HEIGHT + Math.max(1, bannerCount) * BANNER_HEIGHT;
+  const spaceBelowHistory = upperSpace - TIMER_HEIGHT - HISTORY_PANEL_HEIGHT;
+  const hasHistoryPanel = spaceBelowHistory >= Math.max(1, bannerCount) * BANNER_HEIGHT;
   const bannerSpace =
     upperSpace - (hasTimer ? TIMER_HEIGHT : 0) - (hasHistoryPanel ? HISTORY_PANEL_HEIGHT : 0);
 
@@ -58,6 +60,7 @@ export function useSurfaceLayout(bannerCount: number): SurfaceLayout {
     numberHeight,
     hasTimer,
     hasHistoryPanel,
+    needsUndoButton: spaceBelowHistory < BANNER_HEIGHT,
     bannerCapacity: Math.max(1, Math.floor(bannerSpace / BANNER_HEIGHT)),
     hasSecondCounter: lowerSpace >= LOWER_CONTENT_HEIGHT,
     isSpacious: lowerSpace >= SPACIOUS_LOWER_CONTENT_HEIGHT,
