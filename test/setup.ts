@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -15,6 +15,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 setUpTests();
+
+// React Native's Jest preset defaults to a font scale of 2.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 // Hermes has no Intl.PluralRules.
 delete Intl.PluralRules;
