@@ -11,7 +11,7 @@ interface EdgePanelProps {
 export function EdgePanel({ children }: EdgePanelProps): ReactNode {
   return (
     <View
-      className="mr-8 min-h-16 flex-row items-center gap-3 self-stretch rounded-r-card border-y border-r border-border bg-surface py-1.5 pl-4 pr-3"
+      className="min-h-16 w-[97%] max-w-[358px] flex-row items-center gap-2 self-start rounded-r-card border-y border-r border-border bg-surface py-1.5 pl-4 pr-3"
       style={SHADOWS.panel}
     >
       {children}

@@ -31,10 +31,12 @@ export function Notice({ message, variant = 'info', action }: NoticeProps): Reac
       className={clsx('flex-row items-center gap-2.5 rounded-field px-3.5', backgroundClass)}
     >
       <Icon icon={icon} tone={tone} size={20} />
-      <AppText variant="note" tone={tone} className="flex-1 py-3">
-        {message}
-      </AppText>
-      {action}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
+        <AppText variant="note" tone={tone} className="grow basis-[68%] py-3">
+          {message}
+        </AppText>
+        {action}
+      </View>
     </View>
   );
 }

@@ -41,8 +41,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(segment.value)}
-            className="grow py-1"
-            style={{ minWidth: `${Math.floor(90 / segments.length)}%` }}
+            className="min-w-14 grow py-1"
           >
             <View
               className={clsx(

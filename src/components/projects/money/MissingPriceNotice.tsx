@@ -49,7 +49,7 @@ export function MissingPriceNotice({ usage }: MissingPriceNoticeProps): ReactNod
           <TextButton
             label={t('money.addPrice')}
             tone="warning"
-            className="max-w-[40%]"
+
             onPress={openPriceSheet}
           />
         }
