@@ -75,6 +75,7 @@ export const tools = {
     changeCount: { increase: 'Increase by', decrease: 'Decrease by' },
     tooManyDecreases: 'Decrease by fewer stitches than you have now.',
     resultTitle: { round: 'Work this round', flat: 'Work this row' },
+    finalCount: 'Stitches after: {{amount}}',
     stitchesAfter_one: 'stitch after',
     stitchesAfter_other: 'stitches after',
     spacing: {
@@ -95,7 +96,7 @@ export const tools = {
       round: 'That is a lot for one round. Try it over two rounds or more.',
       flat: 'That is a lot for one row. Try it over two rows or more.',
     },
-    edgeIncrease: 'The row ends with M1. There is no strand to lift there, so make a backward loop.',
+    edgeIncrease: 'The row ends with M1. There is no strand to lift there, so use a backward loop.',
     notation: {
       separator: ', ',
       repeat: '({{body}}) {{repeatCount}} times',
@@ -110,7 +111,7 @@ export const tools = {
       kNtog: 'k{{consumedCount}}tog',
     },
     legend: {
-      m1: 'M1 = make one from the strand between two stitches',
+      m1: 'M1 = make one stitch',
       knit: 'k = knit',
       k2tog: 'k2tog = knit two together',
       k3tog: 'k3tog = knit three together',
@@ -148,7 +149,7 @@ export const tools = {
   units: {
     title: 'Units',
     subtitle: 'm, yd, cm, in, g, oz',
-    help: 'Type on either side, and the other follows to one decimal place.',
+    help: 'Type in either unit, and the other follows.',
     quantities: { length: 'Yarn length', size: 'Measurements', weight: 'Weight' },
     names: { m: 'Meters', yd: 'Yards', cm: 'Centimeters', in: 'Inches', g: 'Grams', oz: 'Ounces' },
   },

@@ -77,6 +77,7 @@ export const tools: typeof english = {
     changeCount: { increase: '要加的针数', decrease: '要减的针数' },
     tooManyDecreases: '要减的针数必须少于现有针数。',
     resultTitle: { round: '这一圈这样织', flat: '这一行这样织' },
+    finalCount: '织完后共 {{amount}} 针',
     stitchesAfter_one: '织完后的针数',
     stitchesAfter_other: '织完后的针数',
     spacing: {

@@ -77,6 +77,7 @@ export const tools: typeof english = {
     changeCount: { increase: '加針數', decrease: '減針數' },
     tooManyDecreases: '減針數必須比目前針數少。',
     resultTitle: { round: '這一圈的織法', flat: '這一段的織法' },
+    finalCount: '完成後共 {{amount}} 針',
     stitchesAfter_one: '完成後的針數',
     stitchesAfter_other: '完成後的針數',
     spacing: {
