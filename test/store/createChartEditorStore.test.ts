@@ -1,8 +1,17 @@
+import fc from 'fast-check';
+
 import { countCells } from '@/domain/charts/drawing';
+import { pixelChartSchema } from '@/domain/schemas/pixelChart';
 import { StorageError } from '@/storage/Repository';
 import { createChartEditorStore } from '@/store/createChartEditorStore';
 
-import { createDrawingFixture, createEmptyRows, formatRows } from '../fixtures/drawings';
+import {
+  createDrawingFixture,
+  createEmptyRows,
+  createPaletteFixture,
+  formatRows,
+} from '../fixtures/drawings';
+import { createChartFixture } from '../fixtures/records';
 
 function createTestEditor(rows = ['..1.']) {
   const saveDrawing = jest.fn();
@@ -116,6 +125,32 @@ describe('saving', () => {
     getState().redoEdit();
 
     expect(saveDrawing.mock.calls.flatMap(([drawing]) => formatRows(drawing))).toEqual(['0.', '..', '0.']);
+  });
+
+  test('every sequence of actions saves only drawings that pixelChartSchema accepts', () => {
+    const getColorCount = (state) => state.history.drawing.palette.length;
+    const actionArbitrary = fc.constantFrom(
+      (state, index) => state.applyStroke([index]),
+      (state, index) => state.selectTool(['paint', 'erase', 'fill'][index % 3]),
+      (state, index) => state.selectColor(index % getColorCount(state)),
+      (state, index) => state.addColor(createPaletteFixture(8)[index % 8]),
+      (state) => getColorCount(state) > 1 && state.removeSelectedColor(),
+      (state) => state.undoEdit(),
+      (state) => state.redoEdit(),
+    );
+
+    fc.assert(
+      fc.property(fc.array(fc.tuple(actionArbitrary, fc.nat(15)), { minLength: 40 }), (steps) => {
+        const { getState, saveDrawing } = createTestEditor(createEmptyRows(4));
+
+        for (const [runAction, index] of steps) runAction(getState(), index);
+
+        for (const [{ palette, cells }] of saveDrawing.mock.calls) {
+          const chart = { ...createChartFixture(), palette, cells: [...cells] };
+          expect(pixelChartSchema.safeParse(chart).error).toBeUndefined();
+        }
+      }),
+    );
   });
 
   test('the step after a failed save also saves the failed step', () => {

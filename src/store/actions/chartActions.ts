@@ -28,15 +28,19 @@ export function createChartActions({
     return getRecord(getDatabase().pixelCharts, chartId);
   }
 
-  function saveChart(fields: Omit<PixelChart, 'updatedAt'>): string {
-    const chart = pixelChartSchema.parse({ ...fields, updatedAt: getTimestamp() });
+  function writeChart(chart: PixelChart): void {
     saveChanges({ pixelCharts: upsertRecord(getDatabase().pixelCharts, chart) });
+  }
+
+  function parseAndWriteChart(fields: Omit<PixelChart, 'updatedAt'>): string {
+    const chart = pixelChartSchema.parse({ ...fields, updatedAt: getTimestamp() });
+    writeChart(chart);
     return chart.id;
   }
 
   return {
     createChart(input) {
-      return saveChart({
+      return parseAndWriteChart({
         ...input,
         id: generateId(),
         palette: selectInitialPalette(getDatabase(), input.projectId),
@@ -45,20 +49,30 @@ export function createChartActions({
     },
 
     renameChart(chartId, name) {
-      saveChart({ ...getChart(chartId), name });
+      parseAndWriteChart({ ...getChart(chartId), name });
     },
 
     setChartProject(chartId, projectId) {
-      saveChart({ ...getChart(chartId), projectId });
+      parseAndWriteChart({ ...getChart(chartId), projectId });
     },
 
     saveChartDrawing(chartId, { palette, cells }) {
-      saveChart({ ...getChart(chartId), palette, cells: Array.from(cells) });
+      // The drawing operations keep cells valid, and parsing 40,000 of them would dominate the save time.
+      writeChart({
+        ...getChart(chartId),
+        palette: pixelChartSchema.shape.palette.parse(palette),
+        cells: Array.from(cells),
+        updatedAt: getTimestamp(),
+      });
     },
 
     duplicateChart(chartId, nameSuffix) {
       const original = getChart(chartId);
-      return saveChart({ ...original, id: generateId(), name: appendNameSuffix(original.name, nameSuffix) });
+      return parseAndWriteChart({
+        ...original,
+        id: generateId(),
+        name: appendNameSuffix(original.name, nameSuffix),
+      });
     },
 
     deleteChart(chartId) {
