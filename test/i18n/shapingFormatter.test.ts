@@ -4,7 +4,7 @@ import { formatShapingInstruction, formatShapingLegend } from '@/i18n/shapingFor
 import { createShapingPlan } from '../fixtures/shaping';
 
 function formatPlan(plan, language = 'en') {
-  return formatShapingInstruction(plan.steps, createI18n(language).t);
+  return formatShapingInstruction(plan.steps, createI18n(language).t).replaceAll('\u00A0', ' ');
 }
 
 test.each([

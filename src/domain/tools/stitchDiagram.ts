@@ -9,7 +9,7 @@ const MAX_DIAGRAM_WIDTH = 4 * MAX_LINE_WIDTH;
 /** Prevents layout rounding from wrapping the last symbol of a full line. */
 const ROUNDING_MARGIN = 0.2;
 
-export interface DiagramSymbol {
+interface DiagramSymbol {
   kind: keyof typeof SYMBOL_WIDTHS;
   stitchCount: number;
 }

@@ -17,7 +17,7 @@ export const tools = {
     pick: 'From stash',
     remove: 'Remove {{name}}',
     weightClass: 'Weight',
-    lengthPer100Grams: 'Length per 100 g',
+    lengthPer100Grams: 'Length per 100\u00A0g',
     per100Grams: '{{length}}/100\u00A0g',
     fiber: 'Fiber',
     fiberPart: '{{percent}}%\u00A0{{fiber}}',
@@ -99,8 +99,8 @@ export const tools = {
     edgeIncrease: 'The row ends with M1. There is no strand to lift there, so use a backward loop.',
     notation: {
       separator: ', ',
-      repeat: '({{body}}) {{repeatCount}} times',
-      outerRepeat: '[{{body}}] {{repeatCount}} times',
+      repeat: '({{body}}) {{repeatCount}}\u00A0times',
+      outerRepeat: '[{{body}}] {{repeatCount}}\u00A0times',
       sentence: '{{body}}.',
     },
     stitches: {
@@ -121,7 +121,7 @@ export const tools = {
   heldDouble: {
     title: 'Held double',
     subtitle: 'Two yarns as one',
-    help: 'Type each yarn’s length per 100 g, or pick it from your stash, to see what they make together.',
+    help: 'Type each yarn’s length per 100\u00A0g, or pick it from your stash, to see what they make together.',
     firstStrand: 'First strand',
     secondStrand: 'Second strand',
     lengthPlaceholder: 'Length',

@@ -19,7 +19,7 @@ export const tools: typeof english = {
     pick: '从毛线库选',
     remove: '移除{{name}}',
     weightClass: '粗细',
-    lengthPer100Grams: '每 100 g 长度',
+    lengthPer100Grams: '每 100\u00A0g 长度',
     per100Grams: '{{length}}/100\u00A0g',
     fiber: '成分',
     fiberPart: '{{percent}}%\u00A0{{fiber}}',
@@ -101,13 +101,13 @@ export const tools: typeof english = {
     edgeIncrease: '行尾的加针没有横线可挑，请改用卷针加针。',
     notation: {
       separator: '，',
-      repeat: '（{{body}}）重复 {{repeatCount}} 次',
-      outerRepeat: '【{{body}}】重复 {{repeatCount}} 次',
+      repeat: '（{{body}}）重复 {{repeatCount}}\u00A0次',
+      outerRepeat: '【{{body}}】重复 {{repeatCount}}\u00A0次',
       sentence: '{{body}}。',
     },
     stitches: {
       m1: '扭加针',
-      knit: '下针 {{stitchCount}} 针',
+      knit: '下针 {{stitchCount}}\u00A0针',
       k2tog: '左上二并一',
       k3tog: '左上三并一',
       kNtog: '左上 {{consumedCount}} 针并一',
@@ -123,7 +123,7 @@ export const tools: typeof english = {
   heldDouble: {
     title: '合股',
     subtitle: '两根线并成一根',
-    help: '填写每根线每 100 g 的长度，或从毛线库选，看看合股后有多粗。',
+    help: '填写每根线每 100\u00A0g 的长度，或从毛线库选，看看合股后有多粗。',
     firstStrand: '第一股',
     secondStrand: '第二股',
     lengthPlaceholder: '长度',
@@ -150,7 +150,7 @@ export const tools: typeof english = {
   units: {
     title: '单位换算',
     subtitle: '长度、尺寸、重量',
-    help: '在任意一边输入，另一边会自动换算，保留一位小数。',
+    help: '在任意一边输入，另一边会自动换算。',
     quantities: { length: '毛线长度', size: '尺寸', weight: '重量' },
     names: { m: '米', yd: '码', cm: '厘米', in: '英寸', g: '克', oz: '盎司' },
   },

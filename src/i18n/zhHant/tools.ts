@@ -19,7 +19,7 @@ export const tools: typeof english = {
     pick: '從毛線庫挑選',
     remove: '移除{{name}}',
     weightClass: '粗細',
-    lengthPer100Grams: '每 100 g 長度',
+    lengthPer100Grams: '每 100\u00A0g 長度',
     per100Grams: '{{length}}/100\u00A0g',
     fiber: '成分',
     fiberPart: '{{percent}}%\u00A0{{fiber}}',
@@ -101,13 +101,13 @@ export const tools: typeof english = {
     edgeIncrease: '段尾的加針沒有渡線可挑，請改用捲加針。',
     notation: {
       separator: '，',
-      repeat: '（{{body}}）重複 {{repeatCount}} 次',
-      outerRepeat: '【{{body}}】重複 {{repeatCount}} 次',
+      repeat: '（{{body}}）重複 {{repeatCount}}\u00A0次',
+      outerRepeat: '【{{body}}】重複 {{repeatCount}}\u00A0次',
       sentence: '{{body}}。',
     },
     stitches: {
       m1: '扭加針',
-      knit: '下針 {{stitchCount}} 針',
+      knit: '下針 {{stitchCount}}\u00A0針',
       k2tog: '左上二併針',
       k3tog: '左上三併針',
       kNtog: '左上 {{consumedCount}} 併針',
@@ -123,7 +123,7 @@ export const tools: typeof english = {
   heldDouble: {
     title: '合股',
     subtitle: '兩條線當一條織',
-    help: '輸入兩條線每 100 g 的長度，或從毛線庫挑選，看看合股後的粗細。',
+    help: '輸入兩條線每 100\u00A0g 的長度，或從毛線庫挑選，看看合股後的粗細。',
     firstStrand: '第一股',
     secondStrand: '第二股',
     lengthPlaceholder: '長度',
@@ -150,7 +150,7 @@ export const tools: typeof english = {
   units: {
     title: '單位換算',
     subtitle: '長度、尺寸、重量',
-    help: '在任一邊輸入，另一邊就會換算到小數點後一位。',
+    help: '在任一邊輸入，另一邊就會自動換算。',
     quantities: { length: '毛線長度', size: '尺寸', weight: '重量' },
     names: { m: '公尺', yd: '碼', cm: '公分', in: '英吋', g: '克', oz: '盎司' },
   },

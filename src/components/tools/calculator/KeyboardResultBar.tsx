@@ -32,8 +32,8 @@ export function KeyboardResultBar({ summary, detail, onHeightChange }: KeyboardR
         <View className="flex-1 py-2">
           {summary !== undefined && (
             <AppText
-              variant="heading"
-              numberOfLines={isShortWindow ? 2 : 4}
+              variant={isShortWindow ? 'label' : 'heading'}
+              numberOfLines={isShortWindow ? 3 : 4}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {summary}

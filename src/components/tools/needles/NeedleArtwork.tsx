@@ -17,7 +17,7 @@ interface NeedleArtworkProps {
   tone: ColorToken;
 }
 
-/** A straight needle whose thickness grows with `millimeters`. */
+/** A straight needle whose thickness grows with `millimeters`. A narrow parent reduces only its length. */
 export function NeedleArtwork({ millimeters, tone }: NeedleArtworkProps): ReactNode {
   const color = useTheme().colors[tone];
   const shaftRadius = (millimeters * UNITS_PER_MILLIMETER) / 2;
@@ -27,8 +27,14 @@ export function NeedleArtwork({ millimeters, tone }: NeedleArtworkProps): ReactN
   const tipPath = `L${WIDTH - 1} ${CENTER_Y}L${TIP_START_X} ${bottomY}`;
 
   return (
-    <View aria-hidden className="flex-1">
-      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} fill={color}>
+    <View aria-hidden className="flex-1" style={{ maxWidth: WIDTH }}>
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        preserveAspectRatio="none"
+        fill={color}
+      >
         <Path
           d={`M${knobRadius} ${topY}H${TIP_START_X}${tipPath}H${knobRadius}Z`}
           stroke={color}

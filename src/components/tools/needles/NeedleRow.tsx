@@ -21,7 +21,7 @@ export function NeedleRow({ size, isHighlighted }: NeedleRowProps): ReactNode {
     <View
       accessible
       className={clsx(
-        'min-h-11 flex-row items-center gap-3 px-3.5 py-1',
+        'min-h-11 flex-row items-center justify-between gap-3 px-3.5 py-1',
         isHighlighted ? 'bg-tint' : 'bg-surface',
       )}
     >
