@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { Children, type ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 const VARIANTS = {
   display: { sizeClass: 'text-display', font: 'serif', maxScale: 1.4 },
@@ -64,7 +64,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={maxScale}
       className={clsx(sizeClass, fontClass, TONE_CLASSES[tone], className)}
-      style={isTabular ? [TABULAR_STYLE, style] : style}
+      style={isTabular ? StyleSheet.flatten([TABULAR_STYLE, style]) : style}
       {...textProps}
     >
       {children}

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { MAX_LINE_LENGTH, MAX_PALETTE_SIZE } from '../limits';
+import { MAX_PALETTE_SIZE } from '../limits';
 import { createNumberInput } from '../numberInput';
 import type { DecimalSeparator } from '../parseDecimal';
 import { type PixelChart, pixelChartSchema } from '../schemas/pixelChart';
@@ -44,9 +44,4 @@ export function createNewChartForm(
 
 export function createInitialPalette(yarnColors: readonly string[]): string[] {
   return yarnColors.length > 0 ? yarnColors.slice(0, MAX_PALETTE_SIZE) : DEFAULT_CHART_PALETTE;
-}
-
-/** Appends `suffix`, truncating `name` so that the result has at most MAX_LINE_LENGTH code points. */
-export function appendNameSuffix(name: string, suffix: string): string {
-  return [...name].slice(0, MAX_LINE_LENGTH - suffix.length).join('') + suffix;
 }

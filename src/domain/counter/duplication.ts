@@ -1,14 +1,13 @@
-import { MAX_LINE_LENGTH } from '../limits';
+import { appendNameSuffix } from '../names';
 import type { Counter } from '../schemas/counter';
 
 /** Returns "Sock 2" for "Sock" or "Sock 1", skipping the numbers that `siblings` already use. */
 function createCopyLabel(label: string, siblings: readonly Counter[]): string {
   const usedLabels = new Set(siblings.map((sibling) => sibling.label));
-  const baseCodePoints = [...label.replace(/ \d$/, '')];
+  const baseLabel = label.replace(/ \d$/, '');
 
   for (let copyNumber = 2; ; copyNumber++) {
-    const suffix = ` ${copyNumber}`;
-    const copyLabel = baseCodePoints.slice(0, MAX_LINE_LENGTH - suffix.length).join('') + suffix;
+    const copyLabel = appendNameSuffix(baseLabel, ` ${copyNumber}`);
     if (!usedLabels.has(copyLabel)) return copyLabel;
   }
 }

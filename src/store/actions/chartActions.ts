@@ -1,5 +1,6 @@
 import type { Drawing } from '@/domain/charts/drawing';
-import { appendNameSuffix, type NewChartInput } from '@/domain/charts/newChart';
+import type { NewChartInput } from '@/domain/charts/newChart';
+import { appendNameSuffix } from '@/domain/names';
 import { getRecord, removeRecord, upsertRecord } from '@/domain/records';
 import { EMPTY_CELL, type PixelChart, pixelChartSchema } from '@/domain/schemas/pixelChart';
 
