@@ -6,12 +6,18 @@ import { applyStatus, type StatusFields } from './status';
 import { dateSchema } from '../schemas/fields';
 import { dateOrderCheck, type Project, projectSchema, type ProjectStatus } from '../schemas/project';
 
-export type ProjectFormValues = StatusFields & {
-  name: string;
-  patternName?: string | null;
-  needleMm: string;
-  notes?: string;
-};
+/** The shape of the editor's unvalidated values. */
+export const projectFormValuesSchema = z.object({
+  name: z.string(),
+  patternName: z.string().nullish(),
+  needleMm: z.string(),
+  status: projectSchema.shape.status,
+  startDate: dateSchema.nullable(),
+  finishDate: dateSchema.nullable(),
+  notes: z.string().optional(),
+});
+
+export type ProjectFormValues = z.output<typeof projectFormValuesSchema>;
 
 export type ProjectFormResult = StatusFields & Pick<Project, 'name' | 'patternName' | 'needleMm' | 'notes'>;
 

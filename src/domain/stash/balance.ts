@@ -2,6 +2,8 @@ import { roundToDecimals, sumValues } from '../numbers';
 import type { YarnUsage } from '../schemas/project';
 import type { Yarn } from '../schemas/yarn';
 
+export type SkeinAmounts = Pick<Yarn, 'gramsPerSkein' | 'lengthPerSkeinM' | 'skeinCount'>;
+
 export interface YarnBalance {
   totalGrams: number;
   /** Negative when the yarn is over-used. */
@@ -21,7 +23,7 @@ export function convertGramsToMeters(
   return (grams * skein.lengthPerSkeinM) / skein.gramsPerSkein;
 }
 
-export function calculateYarnBalance(yarn: Yarn, usages: readonly YarnUsage[]): YarnBalance {
+export function calculateYarnBalance(yarn: SkeinAmounts, usages: readonly YarnUsage[]): YarnBalance {
   const totalGrams = roundGrams(yarn.gramsPerSkein * yarn.skeinCount);
   const remainingGrams = roundGrams(totalGrams - sumValues(usages, (usage) => usage.gramsUsed));
 

@@ -11,6 +11,8 @@ export const validation = {
   tooManyDecimals: 'Use at most {{limit}} decimal places.',
   textTooLong: 'Use {{limit}} characters or fewer.',
   invalidColor: 'Use six hex digits, like #7F9B63.',
+  duplicateFiber: 'This fiber is already listed.',
+  fiberTotal: 'Must total 100.',
   finishBeforeStart: 'The finish date must be on or after the start date.',
   leftoverTooLarge: 'The stash holds {{limit}} g for this project. The leftover must be less.',
   usageTooLarge: 'A project can use up to {{limit}} g or {{limit}} m of one yarn.',

@@ -13,6 +13,8 @@ export const validation: typeof english = {
   tooManyDecimals: '最多保留 {{limit}} 位小数。',
   textTooLong: '最多 {{limit}} 个字符。',
   invalidColor: '请输入六位色值，如 #7F9B63。',
+  duplicateFiber: '这种成分已经填过了。',
+  fiberTotal: '合计须为 100。',
   finishBeforeStart: '完成日期不能早于开始日期。',
   leftoverTooLarge: '可供此作品使用的共 {{limit}} g，剩余量必须小于它。',
   usageTooLarge: '每款毛线在一个作品中最多用 {{limit}} g 或 {{limit}} m。',

@@ -13,6 +13,8 @@ export const validation: typeof english = {
   tooManyDecimals: '最多到小數點後 {{limit}} 位。',
   textTooLong: '最多 {{limit}} 個字元。',
   invalidColor: '請輸入六位色碼，例如 #7F9B63。',
+  duplicateFiber: '這種成分已經列出。',
+  fiberTotal: '總和須為 100。',
   finishBeforeStart: '完成日期不可早於開始日期。',
   leftoverTooLarge: '這件作品可用的共 {{limit}} g，剩餘量必須比它少。',
   usageTooLarge: '每款毛線在一件作品中最多用 {{limit}} g 或 {{limit}} m。',

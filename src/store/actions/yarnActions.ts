@@ -1,39 +1,61 @@
 import { getRecord, upsertRecord } from '@/domain/records';
-import { type Yarn, yarnSchema } from '@/domain/schemas/yarn';
+import { type FiberPart, fiberPartSchema, type Yarn, yarnSchema } from '@/domain/schemas/yarn';
+import type { FiberShare } from '@/domain/stash/fibers';
+import { removeYarn } from '@/domain/stash/removal';
 
 import type { ActionContext } from '../ActionContext';
+import { saveWithPhotos } from './saveWithPhotos';
 
 export type YarnInput = Omit<Yarn, 'id' | 'createdAt' | 'updatedAt'>;
 
-export interface YarnActions {
-  /** Returns the id of the new yarn. */
-  createYarn: (input: YarnInput) => string;
-  updateYarn: (yarnId: string, changes: Partial<YarnInput>) => void;
+/** Each list replaces the yarn's current one. An absent list is left unchanged. */
+interface YarnChildren {
+  fiberParts?: readonly FiberShare[];
+  photoPaths?: readonly string[];
 }
 
-export function createYarnActions({
-  getDatabase,
-  saveChanges,
-  getTimestamp,
-  generateId,
-}: ActionContext): YarnActions {
+export interface YarnActions {
+  /** Returns the id of the new yarn. */
+  createYarn: (input: YarnInput, children?: YarnChildren) => string;
+  updateYarn: (yarnId: string, changes: Partial<YarnInput>, children?: YarnChildren) => void;
+  deleteYarn: (yarnId: string) => void;
+}
+
+export function createYarnActions(context: ActionContext): YarnActions {
+  const { getDatabase, getTimestamp, generateId } = context;
+
+  function replaceFiberParts(yarnId: string, shares: readonly FiberShare[]): FiberPart[] {
+    const otherParts = getDatabase().fiberParts.filter((part) => part.yarnId !== yarnId);
+    const parts = shares.map((share, sortOrder) =>
+      fiberPartSchema.parse({ ...share, id: generateId(), yarnId, sortOrder }),
+    );
+    return [...otherParts, ...parts];
+  }
+
+  function saveYarn(yarn: Yarn, { fiberParts, photoPaths }: YarnChildren = {}): void {
+    const changes = {
+      yarns: upsertRecord(getDatabase().yarns, yarn),
+      ...(fiberParts && { fiberParts: replaceFiberParts(yarn.id, fiberParts) }),
+    };
+    saveWithPhotos(context, changes, { ownerType: 'yarn', ownerId: yarn.id, photoPaths });
+  }
+
   return {
-    createYarn(input) {
-      const timestamp = getTimestamp();
-      const yarn = yarnSchema.parse({
-        ...input,
-        id: generateId(),
-        createdAt: timestamp,
-        updatedAt: timestamp,
-      });
-      saveChanges({ yarns: [...getDatabase().yarns, yarn] });
+    createYarn(input, children) {
+      const createdAt = getTimestamp();
+      const yarn = yarnSchema.parse({ ...input, id: generateId(), createdAt, updatedAt: createdAt });
+      saveYarn(yarn, children);
       return yarn.id;
     },
 
-    updateYarn(yarnId, changes) {
-      const { yarns } = getDatabase();
-      const yarn = yarnSchema.parse({ ...getRecord(yarns, yarnId), ...changes, updatedAt: getTimestamp() });
-      saveChanges({ yarns: upsertRecord(yarns, yarn) });
+    updateYarn(yarnId, changes, children) {
+      const storedYarn = getRecord(getDatabase().yarns, yarnId);
+      saveYarn(yarnSchema.parse({ ...storedYarn, ...changes, updatedAt: getTimestamp() }), children);
+    },
+
+    deleteYarn(yarnId) {
+      const changes = removeYarn(getDatabase(), yarnId);
+      saveWithPhotos(context, changes, { ownerType: 'yarn', ownerId: yarnId, photoPaths: [] });
     },
   };
 }
