@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 
 import type { DeviceLocale } from '@/domain/locale';
+import type { DraftStore } from '@/storage/draftStore';
 import type { Repository } from '@/storage/Repository';
 
 import type { BackupFiles } from './BackupFiles';
+import type { PhotoPicker } from './PhotoPicker';
 import type { PhotoStore } from './PhotoStore';
 
 export interface Clock {
@@ -29,7 +31,9 @@ export type DatePicker =
 /** Everything that the phone, the preview and the tests implement differently. */
 export interface Services {
   repository: Repository;
+  draftStore: DraftStore;
   photoStore: PhotoStore;
+  photoPicker: PhotoPicker;
   backupFiles: BackupFiles;
   clock: Clock;
   datePicker: DatePicker;

@@ -1,5 +1,9 @@
+import { createDraftStore } from '@/storage/draftStore';
+
 import { createFakeBackupFiles } from './backupFiles';
 import { createFakeClock } from './clock';
+import { createInMemoryKeyValueStore } from './keyValueStore';
+import { createFakePhotoPicker } from './photoPicker';
 import { createFakePhotoStore } from './photoStore';
 import { createInMemoryRepository } from './repository';
 import { createDeviceLocaleFixture } from '../fixtures/records';
@@ -9,7 +13,9 @@ export function createFakeServices(tables = {}) {
 
   return {
     repository: createInMemoryRepository(tables),
+    draftStore: createDraftStore(createInMemoryKeyValueStore()),
     photoStore: createFakePhotoStore(),
+    photoPicker: createFakePhotoPicker(),
     backupFiles: createFakeBackupFiles(),
     clock: createFakeClock(),
     datePicker: { kind: 'dialog', openDialog: jest.fn() },

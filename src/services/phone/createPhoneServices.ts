@@ -4,7 +4,9 @@ import type { Services } from '../Services';
 import { createPhoneBackupFiles } from './backupFiles';
 import { createPhoneDatePicker } from './datePicker';
 import { getDeviceLocale } from './deviceLocale';
+import { createPhoneDraftStore } from './draftStore';
 import { playHaptic } from './haptics';
+import { createPhonePhotoPicker } from './photoPicker';
 import { createPhonePhotoStore } from './photoStore';
 import { createPhoneRepository } from './repository';
 
@@ -13,7 +15,9 @@ export function createPhoneServices(): Services {
 
   return {
     repository: createPhoneRepository(photoStore),
+    draftStore: createPhoneDraftStore(),
     photoStore,
+    photoPicker: createPhonePhotoPicker(),
     backupFiles: createPhoneBackupFiles(),
     clock: { getCurrentTime: () => new Date() },
     datePicker: createPhoneDatePicker(),
