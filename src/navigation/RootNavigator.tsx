@@ -5,12 +5,14 @@ import type { ReactNode } from 'react';
 import { useTheme } from '@/providers/ThemeProvider';
 import { ChartEditorScreen } from '@/screens/charts/ChartEditorScreen';
 import { ChartsScreen } from '@/screens/charts/ChartsScreen';
+import { PhotoViewerScreen } from '@/screens/photos/PhotoViewerScreen';
 import { CounterScreen } from '@/screens/projects/CounterScreen';
 import { FinishSummaryScreen } from '@/screens/projects/FinishSummaryScreen';
 import { ProjectEditorScreen } from '@/screens/projects/ProjectEditorScreen';
 import { ProjectScreen } from '@/screens/projects/ProjectScreen';
 import { TimeLogScreen } from '@/screens/projects/TimeLogScreen';
 import { YarnEditorScreen } from '@/screens/stash/YarnEditorScreen';
+import { YarnScreen } from '@/screens/stash/YarnScreen';
 import { GaugeScreen } from '@/screens/tools/GaugeScreen';
 import { HeldDoubleScreen } from '@/screens/tools/HeldDoubleScreen';
 import { NeedleSizesScreen } from '@/screens/tools/NeedleSizesScreen';
@@ -22,11 +24,13 @@ import { YarnUsageScreen } from '@/screens/tools/YarnUsageScreen';
 
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useLaunchState } from './useLaunchState';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function RootNavigator(): ReactNode {
   const { colorScheme, colors } = useTheme();
+  const initialState = useLaunchState();
   const navigationTheme = {
     ...DefaultTheme,
     dark: colorScheme === 'dark',
@@ -39,10 +43,17 @@ export function RootNavigator(): ReactNode {
   };
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer theme={navigationTheme} initialState={initialState}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Yarn" component={YarnScreen} />
         <Stack.Screen name="YarnEditor" component={YarnEditorScreen} />
+        {/* A swipe to the previous photo must not trigger the iOS back swipe. */}
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
         <Stack.Screen name="ProjectEditor" component={ProjectEditorScreen} />
         <Stack.Screen name="Project" component={ProjectScreen} />
         <Stack.Screen name="FinishSummary" component={FinishSummaryScreen} />

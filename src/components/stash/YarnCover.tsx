@@ -7,10 +7,8 @@ import { YarnBall } from '@/components/common/artwork/YarnBall';
 import type { Yarn } from '@/domain/schemas/yarn';
 import { useDatabase } from '@/providers/StoreContext';
 import { selectPhotoPaths } from '@/store/selectors/photoSelectors';
-import { DEFAULT_YARN_COLOR } from '@/styles/theme';
 
-/** 22% opacity, as the alpha channel of a `#RRGGBBAA` color. */
-const WASH_ALPHA_HEX = '38';
+import { getArtworkColors } from './yarnColors';
 
 interface YarnCoverProps {
   /** Undefined for a deleted yarn. */
@@ -21,12 +19,12 @@ interface YarnCoverProps {
 /** The yarn's first photo, or a ball in its color. Defaults to the thumbnail size of a list row. */
 export function YarnCover({ yarn, className = 'h-12 w-12 rounded-field' }: YarnCoverProps): ReactNode {
   const coverPath = useDatabase((database) => yarn && selectPhotoPaths(database, 'yarn', yarn.id)[0]);
-  const colorHex = yarn?.colorHex ?? DEFAULT_YARN_COLOR;
+  const { colorHex, backgroundColor } = getArtworkColors(yarn);
 
   return (
     <View
       className={clsx('items-center justify-center overflow-hidden', className)}
-      style={{ backgroundColor: colorHex + WASH_ALPHA_HEX }}
+      style={{ backgroundColor }}
     >
       <PhotoImage filePath={coverPath} fallback={<YarnBall colorHex={colorHex} size="92%" />} />
     </View>

@@ -2,6 +2,7 @@ export const colors = {
   hexCode: 'Hex code',
   hue: 'Hue',
   shade: 'Shade',
+  shadeHint: 'Double tap to switch between brightness and saturation.',
   presets: {
     snow: 'Snow',
     oat: 'Oat',

@@ -1,1 +1,27 @@
-export const photos = {};
+export const photos = {
+  title: 'Photos',
+  add: 'Add photo',
+  addHint: 'From your library or camera, up to {{limit}}',
+  sources: { library: 'Choose from library', camera: 'Take a photo' },
+  cover: 'Cover',
+  numbered: 'Photo {{position}} of {{total}}',
+  view: 'View photo',
+  makeCover: 'Make it the cover',
+  remove: 'Remove photo',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  missing: 'This photo is no longer on your phone.',
+  picking: 'Waiting for your photos…',
+  progress: 'Adding photo {{position}} of {{total}}…',
+  stillAdding: 'Your photos are still being added. Try again in a moment.',
+  limitReached: 'There is room for {{limit}} photos. Remove one to add another.',
+  limitExceeded: 'There is room for {{limit}} photos, so the rest were left out.',
+  failed_one: '{{count}} photo could not be added. Try another, or free up some space on your phone.',
+  failed_other: '{{count}} photos could not be added. Try others, or free up some space on your phone.',
+  denied: {
+    library: 'Woolsage is not allowed to see your photos. Allow it in Settings, or carry on without a photo.',
+    camera: 'Woolsage is not allowed to use the camera. Allow it in Settings, or carry on without a photo.',
+  },
+  openSettings: 'Open Settings',
+  draftRestored: 'Here is what you had entered before the app closed. It is not saved yet.',
+};

@@ -4,6 +4,7 @@ export const colors: typeof english = {
   hexCode: '十六进制色值',
   hue: '色相',
   shade: '深浅',
+  shadeHint: '轻点两下可切换明度和饱和度。',
   presets: {
     snow: '雪白',
     oat: '燕麦色',

@@ -4,6 +4,7 @@ export const colors: typeof english = {
   hexCode: '十六進位色碼',
   hue: '色相',
   shade: '深淺',
+  shadeHint: '點兩下可切換明度與飽和度。',
   presets: {
     snow: '雪白',
     oat: '燕麥色',

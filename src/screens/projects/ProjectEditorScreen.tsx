@@ -6,8 +6,9 @@ import { FieldFrame } from '@/components/common/forms/FieldFrame';
 import { FieldRow } from '@/components/common/forms/FieldRow';
 import { FormField } from '@/components/common/forms/FormField';
 import { FormScreen } from '@/components/common/forms/FormScreen';
-import { useExitGuard } from '@/components/common/forms/useExitGuard';
 import { MissingRecordScreen } from '@/components/common/layout/MissingRecordScreen';
+import { PhotosField } from '@/components/photos/PhotosField';
+import { usePhotoEditor } from '@/components/photos/usePhotoEditor';
 import { StatusControl } from '@/components/projects/status/StatusControl';
 import { useProjectUpdate } from '@/components/projects/status/useProjectUpdate';
 import type { ProjectFormResult } from '@/domain/projects/projectForm';
@@ -25,13 +26,25 @@ export function ProjectEditorScreen({ route, navigation }: RouteProps<'ProjectEd
   const project = useDatabase((database) => selectProject(database, route.params.projectId));
   const { form, status, changeStatus, usNeedleSize } = useProjectForm(project, route.params.status);
   const { control } = form;
-  const allowExit = useExitGuard(control);
+  const photoEditor = usePhotoEditor({
+    form,
+    ownerType: 'project',
+    ownerId: project?.id,
+    restoredDraft: route.params.draft,
+    createDraft: (content) => ({ kind: 'project', projectId: project?.id, ...content }),
+  });
+  const { photoPaths, checkImportFinished, allowExit } = photoEditor;
   if (route.params.projectId && !project) return <MissingRecordScreen />;
 
   function handleSave(values: ProjectFormResult): void {
+    if (!checkImportFinished()) return;
     if (!project) {
       trySave(() => {
-        const projectId = createProject({ ...values, estimatedValue: null }, t('counter.defaultLabel'));
+        const projectId = createProject(
+          { ...values, estimatedValue: null },
+          t('counter.defaultLabel'),
+          photoPaths,
+        );
         allowExit();
         navigation.replace('Project', { projectId });
       });
@@ -42,6 +55,7 @@ export function ProjectEditorScreen({ route, navigation }: RouteProps<'ProjectEd
     requestUpdate({
       project,
       changes: values,
+      photoPaths,
       onSaved() {
         allowExit();
         if (isFinishing) navigation.replace('FinishSummary', { projectId: project.id });
@@ -56,12 +70,13 @@ export function ProjectEditorScreen({ route, navigation }: RouteProps<'ProjectEd
       form={form}
       onSave={handleSave}
     >
+      <PhotosField editor={photoEditor} />
       <FormField
         control={control}
         name="name"
         label={t('common.name')}
         placeholder={t('projects.fields.namePlaceholder')}
-        autoFocus={!project}
+        autoFocus={!project && !route.params.draft}
       />
       <FieldRow>
         <FormField control={control} name="patternName" label={t('projects.fields.patternName')} />

@@ -9,8 +9,9 @@ const findPhotosByOwner = createChildLookup<Photo>((photo) => photo.ownerId);
 export function selectPhotoPaths(
   database: Database,
   ownerType: Photo['ownerType'],
-  ownerId: string,
+  ownerId: string | undefined,
 ): string[] {
+  if (ownerId === undefined) return [];
   return findPhotosByOwner(database.photos, ownerId)
     .filter((photo) => photo.ownerType === ownerType)
     .sort((first, second) => first.sortOrder - second.sortOrder)

@@ -5,14 +5,9 @@ import type { YarnUsage } from '@/domain/schemas/project';
 import type { FiberPart, Yarn } from '@/domain/schemas/yarn';
 import { calculateYarnBalance, type YarnBalance } from '@/domain/stash/balance';
 import { buildYarnSearchText } from '@/domain/stash/search';
+import type { StashEntry } from '@/domain/stash/stashList';
 
 import { createChildLookup, findRecordById } from './tableIndexes';
-
-export interface StashEntry {
-  yarn: Yarn;
-  balance: YarnBalance;
-  searchText: string;
-}
 
 const findUsagesByYarn = createChildLookup<YarnUsage>((usage) => usage.yarnId);
 const findFiberPartsByYarn = createChildLookup<FiberPart>((part) => part.yarnId);

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Size } from '@/domain/photos/geometry';
 import { useServices } from '@/providers/ServicesContext';
 
 interface PhotoImageProps {
@@ -9,10 +10,19 @@ interface PhotoImageProps {
   /** Rendered when `filePath` is undefined or its file cannot be loaded. */
   fallback: ReactNode;
   contentFit?: 'cover' | 'contain';
+  /** Decodes the photo at its own size instead of the view's. */
+  isZoomable?: boolean;
+  onLoad?: (size: Size) => void;
 }
 
 /** Fills its parent with a stored photo. */
-export function PhotoImage({ filePath, fallback, contentFit = 'cover' }: PhotoImageProps): ReactNode {
+export function PhotoImage({
+  filePath,
+  fallback,
+  contentFit = 'cover',
+  isZoomable = false,
+  onLoad,
+}: PhotoImageProps): ReactNode {
   const { photoStore } = useServices();
   const [failedPath, setFailedPath] = useState<string>();
 
@@ -22,10 +32,12 @@ export function PhotoImage({ filePath, fallback, contentFit = 'cover' }: PhotoIm
       source={{ uri: photoStore.getPhotoUri(filePath) }}
       recyclingKey={filePath}
       contentFit={contentFit}
+      allowDownscaling={!isZoomable}
       // A disk cache would keep a copy of the photo after it is deleted.
       cachePolicy="memory"
       accessibilityLabel=""
       style={StyleSheet.absoluteFill}
+      onLoad={({ source }) => onLoad?.(source)}
       onError={() => setFailedPath(filePath)}
     />
   );

@@ -8,6 +8,7 @@ import * as z from 'zod';
 
 import { colorInputSchema, YARN_COLOR_PRESETS } from '@/domain/color';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { SIZES } from '@/styles/theme';
 
 import { FormField } from './FormField';
 import { FormSheet } from './FormSheet';
@@ -74,14 +75,18 @@ export function ColorSheet({
       </View>
       <ColorPicker
         value={selectedHex}
-        thumbSize={28}
-        sliderThickness={28}
+        thumbSize={32}
+        sliderThickness={SIZES.touchTarget}
         boundedThumb
         onCompleteJS={({ hex }) => selectColor(hex.slice(0, 7))}
         style={{ gap: 12 }}
       >
-        <Panel1 accessibilityLabel={t('colors.shade')} style={{ height: 132, borderRadius: 12 }} />
-        <HueSlider accessibilityLabel={t('colors.hue')} style={{ borderRadius: 14 }} />
+        <Panel1
+          accessibilityLabel={t('colors.shade')}
+          accessibilityHint={t('colors.shadeHint')}
+          style={{ height: 120, borderRadius: 12 }}
+        />
+        <HueSlider accessibilityLabel={t('colors.hue')} style={{ borderRadius: 12 }} />
       </ColorPicker>
       <FormField
         control={form.control}

@@ -6,7 +6,10 @@ import { AppText } from '@/components/common/AppText';
 import { EmptyRow } from '@/components/common/content/EmptyRow';
 import { Section } from '@/components/common/content/Section';
 import { TextButton } from '@/components/common/controls/TextButton';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import type { Project } from '@/domain/schemas/project';
+import { useDatabase } from '@/providers/StoreContext';
+import { selectPhotoPaths } from '@/store/selectors/photoSelectors';
 
 interface NotesSectionProps {
   project: Project;
@@ -15,6 +18,7 @@ interface NotesSectionProps {
 export function NotesSection({ project }: NotesSectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const photoPaths = useDatabase((database) => selectPhotoPaths(database, 'project', project.id));
 
   function handleEdit(): void {
     navigation.navigate('ProjectEditor', { projectId: project.id });
@@ -36,6 +40,7 @@ export function NotesSection({ project }: NotesSectionProps): ReactNode {
       ) : (
         <AppText selectable>{project.notes}</AppText>
       )}
+      <PhotoStrip photoPaths={photoPaths} />
     </Section>
   );
 }

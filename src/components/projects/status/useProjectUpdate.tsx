@@ -15,6 +15,8 @@ import { FrogSheet } from './FrogSheet';
 interface ProjectUpdate {
   project: Project;
   changes: StatusFields & Partial<ProjectInput>;
+  /** Replaces the project's photos in the same save. */
+  photoPaths?: readonly string[];
   onSaved?: () => void;
 }
 
@@ -28,11 +30,13 @@ export function useProjectUpdate(): (update: ProjectUpdate) => void {
   const openOverlay = useOverlay();
   const requestConfirmation = useConfirmation();
 
-  return ({ project, changes, onSaved }) => {
+  return ({ project, changes, photoPaths, onSaved }) => {
     const isClosing = changes.status !== project.status && isClosedStatus(changes.status);
 
     function saveUpdate(returnedGramsByUsageId?: ReadonlyMap<string, number>): boolean {
-      const isSaved = trySave(() => updateProject(project.id, changes, { returnedGramsByUsageId }));
+      const isSaved = trySave(() =>
+        updateProject(project.id, changes, { returnedGramsByUsageId, photoPaths }),
+      );
       if (isSaved) onSaved?.();
       return isSaved;
     }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,14 +12,16 @@ import { SearchField } from '@/components/common/controls/SearchField';
 import { Sheet } from '@/components/common/overlays/Sheet';
 import type { Yarn } from '@/domain/schemas/yarn';
 import { searchEntries } from '@/domain/stash/search';
+import { isInStock, type StashEntry } from '@/domain/stash/stashList';
+import { useYarnAddedListener } from '@/hooks/useYarnAddedListener';
 import { useLocale } from '@/providers/LocaleProvider';
-import { useAppStore, useDatabase } from '@/providers/StoreContext';
-import { selectStashEntries, type StashEntry } from '@/store/selectors/yarnSelectors';
+import { useDatabase } from '@/providers/StoreContext';
+import { selectStashEntries } from '@/store/selectors/yarnSelectors';
 
 import { YarnRow } from './YarnRow';
 
 function sortInStockFirst(entries: StashEntry[], collator: Intl.Collator): StashEntry[] {
-  const getStockRank = (entry: StashEntry): number => (entry.balance.remainingGrams > 0 ? 0 : 1);
+  const getStockRank = (entry: StashEntry): number => (isInStock(entry) ? 0 : 1);
   return [...entries].sort(
     (first, second) =>
       getStockRank(first) - getStockRank(second) || collator.compare(first.yarn.name, second.yarn.name),
@@ -35,7 +37,6 @@ export function YarnPickerSheet({ onPick, onClose }: YarnPickerSheetProps): Reac
   const { t } = useTranslation();
   const { collator } = useLocale();
   const navigation = useNavigation();
-  const store = useAppStore();
   const entries = useDatabase(selectStashEntries);
   const [query, setQuery] = useState('');
   const sortedEntries = sortInStockFirst(entries, collator);
@@ -47,15 +48,7 @@ export function YarnPickerSheet({ onPick, onClose }: YarnPickerSheetProps): Reac
   }
 
   // The sheet stays mounted behind the yarn editor, and picks the yarn that the editor adds.
-  const handleYarnAdded = useEffectEvent(pickYarn);
-  useEffect(
-    () =>
-      store.subscribe(({ yarns }, previousState) => {
-        const addedYarn = yarns[previousState.yarns.length];
-        if (addedYarn) handleYarnAdded(addedYarn);
-      }),
-    [store],
-  );
+  useYarnAddedListener(pickYarn);
 
   return (
     <Sheet

@@ -1,0 +1,51 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { FLOATING_BUTTON_CLEARANCE } from '@/components/common/controls/FloatingAddButton';
+import type { StashEntry, StashFilter, StashOrder } from '@/domain/stash/stashList';
+import { useYarnAddedListener } from '@/hooks/useYarnAddedListener';
+import { SPACING } from '@/styles/theme';
+
+import { YarnCard } from './YarnCard';
+
+const SINGLE_COLUMN_FONT_SCALE = 1.3;
+
+interface StashGridProps {
+  entries: StashEntry[];
+  /** A change of `filter` or `order` scrolls to the top. */
+  filter: StashFilter;
+  order: StashOrder;
+}
+
+export function StashGrid({ entries, filter, order }: StashGridProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const listRef = useRef<FlashListRef<StashEntry>>(null);
+  const columnCount = fontScale >= SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filter, order]);
+
+  useYarnAddedListener(() => {
+    if (order === 'newest') listRef.current?.scrollToTop();
+  });
+
+  return (
+    <FlashList
+      key={columnCount}
+      ref={listRef}
+      data={entries}
+      numColumns={columnCount}
+      keyExtractor={({ yarn }) => yarn.id}
+      renderItem={({ item }) => <YarnCard entry={item} />}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: SPACING.screen - SPACING.gap / 2,
+        paddingBottom: FLOATING_BUTTON_CLEARANCE,
+      }}
+    />
+  );
+}
