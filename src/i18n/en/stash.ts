@@ -23,7 +23,7 @@ export const stash = {
   },
   noMatches: {
     title: 'No yarn matches',
-    message: 'Try fewer words, or clear the filters to see your whole stash.',
+    message: 'Try fewer words or filters.',
   },
   filters: {
     stock: 'Stock',

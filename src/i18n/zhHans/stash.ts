@@ -25,7 +25,7 @@ export const stash: typeof english = {
   },
   noMatches: {
     title: '没有符合条件的毛线',
-    message: '试试减少关键词，或清除筛选查看全部毛线。',
+    message: '试试减少关键词或筛选条件。',
   },
   filters: {
     stock: '库存',

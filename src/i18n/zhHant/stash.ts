@@ -25,7 +25,7 @@ export const stash: typeof english = {
   },
   noMatches: {
     title: '找不到符合的毛線',
-    message: '試著減少關鍵字，或清除篩選條件來查看所有毛線。',
+    message: '試著減少關鍵字或篩選條件。',
   },
   filters: {
     stock: '庫存',

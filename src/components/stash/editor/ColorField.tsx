@@ -46,7 +46,7 @@ export function ColorField({ form: { control, setValue } }: ColorFieldProps): Re
       control={control}
       name="colorHex"
       label={t('stash.fields.color')}
-      placeholder={t('colors.hexCode')}
+      placeholder={t('common.optional')}
       kind="code"
       prefix={
         <Touchable

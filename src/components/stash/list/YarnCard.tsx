@@ -36,10 +36,15 @@ export function YarnCard({ entry: { yarn, balance } }: YarnCardProps): ReactNode
         <AppText variant="strong" numberOfLines={2}>
           {yarn.name}
         </AppText>
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
           {yarn.colorHex !== null && <ColorDot colorHex={yarn.colorHex} />}
-          <AppText variant="caption" tone="muted" numberOfLines={2} className="shrink">
-            {joinDetails(t(`common.weightClass.${yarn.weightClass}`), yarn.colorway)}
+          {yarn.colorway !== null && (
+            <AppText variant="caption" numberOfLines={1} className="max-w-[82%] grow">
+              {yarn.colorway}
+            </AppText>
+          )}
+          <AppText variant="caption" tone="muted" className="max-w-full">
+            {t(`common.weightClass.${yarn.weightClass}`)}
           </AppText>
         </View>
         <AppText variant="label" tone={isOverUsed ? 'danger' : 'foreground'} className="mb-1 mt-auto">
