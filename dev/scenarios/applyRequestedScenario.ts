@@ -15,7 +15,12 @@ const SCENARIOS = new Map<string, (now: Date) => Database>([
 ]);
 
 /** Loads the scenario named by `?scenario=`, or `demo` on a first visit, and removes the parameter from the URL. */
-export async function applyRequestedScenario({ repository, photoStore, clock }: Services): Promise<void> {
+export async function applyRequestedScenario({
+  repository,
+  draftStore,
+  photoStore,
+  clock,
+}: Services): Promise<void> {
   const url = new URL(location.href);
   const isFirstVisit = localStorage.getItem(VISITED_KEY) === null;
   const scenarioName = url.searchParams.get('scenario') ?? (isFirstVisit ? 'demo' : null);
@@ -28,6 +33,7 @@ export async function applyRequestedScenario({ repository, photoStore, clock }: 
   }
 
   repository.replaceDatabase(createDatabase(clock.getCurrentTime()));
+  draftStore.clearDraft();
   photoStore.deletePhotos(photoStore.listPhotoPaths());
   localStorage.setItem(VISITED_KEY, 'true');
   url.searchParams.delete('scenario');

@@ -11,6 +11,8 @@ import { FinishSummaryScreen } from '@/screens/projects/FinishSummaryScreen';
 import { ProjectEditorScreen } from '@/screens/projects/ProjectEditorScreen';
 import { ProjectScreen } from '@/screens/projects/ProjectScreen';
 import { TimeLogScreen } from '@/screens/projects/TimeLogScreen';
+import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { LicensesScreen } from '@/screens/settings/LicensesScreen';
 import { YarnEditorScreen } from '@/screens/stash/YarnEditorScreen';
 import { YarnScreen } from '@/screens/stash/YarnScreen';
 import { GaugeScreen } from '@/screens/tools/GaugeScreen';
@@ -70,6 +72,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Charts" component={ChartsScreen} />
         {/* A stroke that starts at the screen edge must not trigger the iOS back swipe. */}
         <Stack.Screen name="ChartEditor" component={ChartEditorScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

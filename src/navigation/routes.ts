@@ -36,6 +36,8 @@ export type StackRoutes = {
   SubstitutionNoteEditor: { noteId?: string };
   Charts: undefined;
   ChartEditor: { chartId: string };
+  About: undefined;
+  Licenses: undefined;
 };
 
 export type RouteProps<RouteName extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, RouteName>;

@@ -1,3 +1,4 @@
+import { about } from './about';
 import { backup } from './backup';
 import { charts } from './charts';
 import { colors } from './colors';
@@ -15,6 +16,7 @@ import { usage } from './usage';
 import { validation } from './validation';
 
 export const en = {
+  about,
   backup,
   charts,
   colors,

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyRow } from '@/components/common/content/EmptyRow';
+import { GroupedListItem } from '@/components/common/content/GroupedListItem';
 import { ListRow } from '@/components/common/content/ListRow';
 import { Section } from '@/components/common/content/Section';
 import { AddButton } from '@/components/common/controls/AddButton';
@@ -64,19 +64,13 @@ export function TimeLogScreen({ route }: RouteProps<'TimeLog'>): ReactNode {
         }
         ListEmptyComponent={<EmptyRow message={t('time.empty')} onPress={openEntrySheet} />}
         renderItem={({ item: entry, index }) => (
-          <View
-            className={clsx(
-              'border-x border-b border-border bg-surface',
-              index === 0 && 'rounded-t-card border-t',
-              index === entries.length - 1 && 'rounded-b-card',
-            )}
-          >
+          <GroupedListItem index={index} itemCount={entries.length}>
             <ListRow
               title={entry.startedAt ? formatDay(getLocalDate(entry.startedAt), today) : t('time.noDate')}
               value={formatDuration(entry.minutes)}
               onPress={() => openEntrySheet(entry)}
             />
-          </View>
+          </GroupedListItem>
         )}
       />
     </Screen>
