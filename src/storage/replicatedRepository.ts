@@ -5,11 +5,13 @@ import { containsEntries, INVALID_REVISION, readHighestMarker, readRevision, wri
 import { DatabaseLoadError, type Repository, StorageError } from './Repository';
 import { readSnapshot, serializeChanges, serializeDatabase } from './serialization';
 
+/** A marker above this revision is a sign of earlier data. */
+const FRESH_INSTALL_REVISION = 1;
+
 type ReplicaPair = [KeyValueStore, KeyValueStore];
 
 interface RepositoryOptions {
   replicas: ReplicaPair;
-  /** The database of a fresh install. */
   initialDatabase: Database;
   /** Photo files distinguish lost records from a fresh install. */
   hasPhotoFiles: () => boolean;
@@ -76,13 +78,15 @@ export function createReplicatedRepository({
   }
 
   function replaceDatabase(database: Database): void {
-    const revision = Math.max(...replicas.map(readHighestMarker)) + 1;
+    const previousRevision = current?.revision ?? FRESH_INSTALL_REVISION;
+    const revision = Math.max(previousRevision, ...replicas.map(readHighestMarker)) + 1;
     writeReplicas(revision, (replica) => rebuildReplica(replica, revision, database));
     current = { database, revision };
   }
 
   function initializeDatabase(): Database {
-    const hasEarlierData = replicas.some((replica) => readHighestMarker(replica) > 1) || hasPhotoFiles();
+    const hasEarlierData =
+      replicas.some((replica) => readHighestMarker(replica) > FRESH_INSTALL_REVISION) || hasPhotoFiles();
     if (hasEarlierData)
       throw new DatabaseLoadError('damaged', 'earlier data exists, but neither replica is valid');
 
@@ -113,5 +117,5 @@ export function createReplicatedRepository({
     return initializeDatabase();
   }
 
-  return { loadDatabase, saveChanges, replaceDatabase };
+  return { initialDatabase, loadDatabase, saveChanges, replaceDatabase };
 }

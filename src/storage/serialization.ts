@@ -1,5 +1,6 @@
 import { type Database, TABLE_NAMES } from '@/domain/database';
 import type { PixelChart } from '@/domain/schemas/pixelChart';
+import { settingsSchema } from '@/domain/schemas/settings';
 
 import type { KeyValueStore } from './KeyValueStore';
 import { DatabaseLoadError } from './Repository';
@@ -78,7 +79,9 @@ export function readSnapshot(replica: KeyValueStore): Snapshot | null {
     const chartIds = readValue(CHART_IDS_KEY, 'array') as string[];
     const pixelCharts = chartIds.map((chartId) => readValue(getChartKey(chartId), 'object'));
     // Records are validated before they are saved, so a load checks only the type of each key.
-    return { database: { ...Object.fromEntries(tables), pixelCharts } as Database, entries };
+    const database = { ...Object.fromEntries(tables), pixelCharts } as Database;
+    // Settings are the exception, because the error screen cannot render without them.
+    return settingsSchema.safeParse(database.settings).success ? { database, entries } : null;
   } catch {
     return null;
   }

@@ -8,6 +8,7 @@ export function createInMemoryRepository(tables = {}) {
     /** While true, every write throws StorageError. */
     isFailing: false,
     writeCount: 0,
+    initialDatabase: createEmptyDatabase(),
     loadDatabase: () => database,
     saveChanges: (changes) => repository.replaceDatabase({ ...database, ...changes }),
     replaceDatabase(nextDatabase) {
