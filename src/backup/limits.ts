@@ -1,0 +1,6 @@
+const BYTES_PER_MIB = 1024 * 1024;
+
+export const MAX_DATA_FILE_BYTES = 64 * BYTES_PER_MIB;
+export const MAX_PHOTO_BYTES = 32 * BYTES_PER_MIB;
+export const MAX_CENTRAL_DIRECTORY_BYTES = 16 * BYTES_PER_MIB;
+export const MAX_ENTRY_COUNT = 50_000;
