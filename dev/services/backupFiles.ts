@@ -1,7 +1,6 @@
 import type { BackupFiles, ExportFile, ImportFile } from '@/services/BackupFiles';
 import { getDocumentAsync } from 'expo-document-picker';
 
-
 /** A download stands in for both the share sheet and the directory picker. */
 function createExportFile(fileName: string): ExportFile {
   const chunks: BlobPart[] = [];

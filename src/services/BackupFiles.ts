@@ -9,7 +9,7 @@ export interface ImportFile extends ByteSource {
   discardFile(): void;
 }
 
-export interface PickedFile {
+interface PickedFile {
   /** Rejects with StorageError if there is no space for the copy. */
   openFile(): Promise<ImportFile>;
 }

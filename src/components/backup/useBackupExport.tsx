@@ -1,8 +1,8 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { BackupError } from '@/backup/BackupError';
 import { exportBackup, type ExportResult } from '@/backup/exportBackup';
-import { AbortError } from '@/backup/progress';
 import type { Database } from '@/domain/database';
 import { useServices } from '@/providers/ServicesContext';
 import { useSnackbar } from '@/providers/SnackbarProvider';
@@ -10,7 +10,7 @@ import type { ExportFile } from '@/services/BackupFiles';
 import { StorageError } from '@/storage/Repository';
 
 import { ExportSummary } from './ExportSummary';
-import { type PromptAction, type TaskControls, useTaskDialog } from './useTaskDialog';
+import { type PromptAction, type PromptContent, type TaskControls, useTaskDialog } from './useTaskDialog';
 
 type Destination = 'shareSheet' | 'directory';
 
@@ -19,12 +19,21 @@ function classifyError(error: unknown): 'diskFull' | 'tooLarge' | 'unexpected' {
   return error instanceof BackupError ? 'tooLarge' : 'unexpected';
 }
 
+function describeFailure(error: unknown, t: TFunction): PromptContent {
+  const reason = classifyError(error);
+  if (reason === 'unexpected') console.error(error);
+  return {
+    title: t(reason === 'diskFull' ? 'backup.diskFullTitle' : 'backup.export.failureTitle'),
+    message: t(`backup.export.failure.${reason}`),
+  };
+}
+
 /** Returns a function that exports `database` and offers the file to the user. */
 export function useBackupExport(): (database: Database) => void {
   const { t } = useTranslation();
   const services = useServices();
   const showSnackbar = useSnackbar();
-  const startTask = useTaskDialog();
+  const startTask = useTaskDialog({ canceledMessage: t('backup.export.canceled'), describeFailure });
   const { canSaveToDirectory } = services.backupFiles;
 
   function requestDestination(task: TaskControls, result: ExportResult): Promise<Destination | null> {
@@ -96,20 +105,5 @@ export function useBackupExport(): (database: Database) => void {
     await (canSaveToDirectory ? offerBothDestinations(task, result) : offerShareSheet(task, result));
   }
 
-  async function showFailure(task: TaskControls, error: unknown): Promise<void> {
-    if (error instanceof AbortError) {
-      showSnackbar({ message: t('backup.export.canceled') });
-      return;
-    }
-    const reason = classifyError(error);
-    if (reason === 'unexpected') console.error(error);
-    await task.showPrompt({
-      title: t(reason === 'diskFull' ? 'backup.diskFullTitle' : 'backup.export.failureTitle'),
-      message: t(`backup.export.failure.${reason}`),
-      actions: [{ label: t('common.close'), variant: 'secondary', choice: null }],
-    });
-  }
-
-  return (database) =>
-    startTask((task) => runExport(task, database).catch((error) => showFailure(task, error)));
+  return (database) => startTask((task) => runExport(task, database));
 }

@@ -1,9 +1,10 @@
+import type { TFunction } from 'i18next';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupError, type BackupFailureReason } from '@/backup/BackupError';
 import { importBackup, validateBackup, type ValidatedBackup } from '@/backup/importBackup';
-import { AbortError, yieldToEventLoop } from '@/backup/progress';
+import { yieldToEventLoop } from '@/backup/progress';
 import { getLocalDate } from '@/domain/dates';
 import { resolveLanguage } from '@/domain/locale';
 import { createI18n } from '@/i18n/createI18n';
@@ -16,11 +17,21 @@ import { StorageError } from '@/storage/Repository';
 
 import { ImportFailureDetails } from './ImportFailureDetails';
 import { ImportPreview } from './ImportPreview';
-import { type TaskControls, useTaskDialog } from './useTaskDialog';
+import { type PromptContent, type TaskControls, useTaskDialog } from './useTaskDialog';
 
 function classifyError(error: unknown): BackupFailureReason | 'diskFull' | 'unexpected' {
   if (error instanceof StorageError) return 'diskFull';
   return error instanceof BackupError ? error.reason : 'unexpected';
+}
+
+function describeFailure(error: unknown, t: TFunction): PromptContent {
+  const reason = classifyError(error);
+  if (reason === 'unexpected') console.error(error);
+  return {
+    title: t(reason === 'diskFull' ? 'backup.diskFullTitle' : 'backup.import.failureTitle'),
+    message: t(`backup.import.failure.${reason}`),
+    content: <ImportFailureDetails error={error} />,
+  };
 }
 
 /** Returns a function that picks, confirms and imports a backup. It also works after a failed load. */
@@ -30,7 +41,7 @@ export function useBackupImport(onImported: () => void): () => void {
   const { backupFiles, photoStore, repository, getDeviceLocale } = useServices();
   const store = use(StoreContext);
   const showSnackbar = useSnackbar();
-  const startTask = useTaskDialog();
+  const startTask = useTaskDialog({ canceledMessage: t('backup.import.canceled'), describeFailure });
 
   function requestConfirmation(task: TaskControls, backup: ValidatedBackup): Promise<boolean | null> {
     return task.showPrompt({
@@ -76,20 +87,5 @@ export function useBackupImport(onImported: () => void): () => void {
     await importSource(task, file).finally(() => file.discardFile());
   }
 
-  async function showFailure(task: TaskControls, error: unknown): Promise<void> {
-    if (error instanceof AbortError) {
-      showSnackbar({ message: t('backup.import.canceled') });
-      return;
-    }
-    const reason = classifyError(error);
-    if (reason === 'unexpected') console.error(error);
-    await task.showPrompt({
-      title: t(reason === 'diskFull' ? 'backup.diskFullTitle' : 'backup.import.failureTitle'),
-      message: t(`backup.import.failure.${reason}`),
-      content: <ImportFailureDetails error={error} />,
-      actions: [{ label: t('common.close'), variant: 'secondary', choice: null }],
-    });
-  }
-
-  return () => startTask((task) => runImport(task).catch((error) => showFailure(task, error)));
+  return () => startTask(runImport);
 }

@@ -3,9 +3,10 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Progress } from '@/backup/progress';
+import { AbortError, type Progress } from '@/backup/progress';
 import type { ControlVariant } from '@/components/common/controls/controlVariants';
 import { useOverlay } from '@/components/common/overlays/useOverlay';
+import { useSnackbar } from '@/providers/SnackbarProvider';
 
 import { TaskDialog, type TaskDialogState } from './TaskDialog';
 import { TaskProgress } from './TaskProgress';
@@ -23,10 +24,13 @@ export interface PromptAction<Choice> {
   choice: Choice | null;
 }
 
-interface PromptStep<Choice> {
+export interface PromptContent {
   title: string;
   message: string;
   content?: ReactNode;
+}
+
+interface PromptStep<Choice> extends PromptContent {
   actions: PromptAction<Choice>[];
 }
 
@@ -83,16 +87,35 @@ function createTaskControls(
   };
 }
 
+interface TaskMessages {
+  canceledMessage: string;
+  describeFailure: (error: unknown, t: TFunction) => PromptContent;
+}
+
+type StartTask = (runTask: (task: TaskControls) => Promise<void>) => void;
+
 /**
  * Returns a function that runs a task in a dialog, which closes when the task settles. The function does
- * nothing while an earlier task is running. `runTask` must handle its own errors.
+ * nothing while an earlier task is running.
  */
-export function useTaskDialog(): (runTask: (controls: TaskControls) => Promise<void>) => void {
+export function useTaskDialog({ canceledMessage, describeFailure }: TaskMessages): StartTask {
   const { t } = useTranslation();
   const openOverlay = useOverlay();
+  const showSnackbar = useSnackbar();
   const controllerRef = useRef<AbortController>(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function reportFailure(task: TaskControls, error: unknown): Promise<void> {
+    if (error instanceof AbortError) {
+      showSnackbar({ message: canceledMessage });
+      return;
+    }
+    await task.showPrompt({
+      ...describeFailure(error, t),
+      actions: [{ label: t('common.close'), variant: 'secondary', choice: null }],
+    });
+  }
 
   return (runTask) => {
     const isRunning = controllerRef.current !== null && !controllerRef.current.signal.aborted;
@@ -105,6 +128,9 @@ export function useTaskDialog(): (runTask: (controls: TaskControls) => Promise<v
       controller.signal.addEventListener('abort', closeOverlay);
       return <TaskDialog dialogStore={dialogStore} />;
     });
-    void runTask(createTaskControls(dialogStore, controller, t)).finally(() => controller.abort());
+    const task = createTaskControls(dialogStore, controller, t);
+    void runTask(task)
+      .catch((error) => reportFailure(task, error))
+      .finally(() => controller.abort());
   };
 }
