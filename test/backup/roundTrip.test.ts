@@ -14,7 +14,7 @@ test('any state that the actions reach exports and imports to the same records a
   const property = fc.asyncProperty(commandCalls, fc.uint8Array(), async (calls, photoBytes) => {
     const services = createPopulatedServices();
     services.photoStore.files.set('photos/yarn.jpg', photoBytes);
-    await runCommandCalls(createAppStore(services), calls);
+    await runCommandCalls(createAppStore(services), services.photoStore, calls);
     const state = readStoredState(services);
 
     const { bytes } = await exportArchive(services);

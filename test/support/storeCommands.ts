@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { createDrawing, paintCells } from '@/domain/charts/drawing';
+import { getRecord } from '@/domain/records';
 import { PROJECT_STATUSES } from '@/domain/schemas/project';
 import { WEIGHT_CLASSES } from '@/domain/schemas/yarn';
 
@@ -19,6 +21,7 @@ const notes = fc.string({ unit: 'binary' });
 const quantity = fc.double({ min: 0.001, max: 10_000, noNaN: true });
 const money = fc.double({ min: 0, max: 1_000_000_000, noNaN: true });
 const count = fc.integer({ min: 1, max: 99_999 });
+const chartSize = fc.integer({ min: 4, max: 30 });
 const usageAmount = fc.record({ gramsUsed: quantity, lengthUsedM: quantity });
 
 const yarnInput = fc.record({
@@ -59,14 +62,18 @@ const counterInput = fc.record({
  * One command for each store action, by action name.
  * - `targets`: tables from each of which one existing id is picked. The command is skipped if one is empty.
  * - `input`: an arbitrary for the action's input.
- * - `getArguments(ids, input)`: defaults to the ids followed by the input.
+ * - `getArguments(ids, input, { state, writePhotos })`: defaults to the ids followed by the input.
  * - `isEnabled(database)`: defaults to true.
  */
 const STORE_COMMANDS = {
-  createYarn: { input: yarnInput },
-  updateYarn: { targets: ['yarns'], input: yarnInput },
+  createYarn: createYarnCommand([]),
+  updateYarn: createYarnCommand(['yarns']),
+  deleteYarn: { targets: ['yarns'] },
 
-  createProject: { input: projectInput, getArguments: (_ids, input) => [input, 'Rows'] },
+  createProject: {
+    input: projectInput,
+    getArguments: async (_ids, input, { writePhotos }) => [input, 'Rows', await writePhotos(1)],
+  },
   updateProject: { targets: ['projects'], input: projectInput },
   deleteProject: { targets: ['projects'] },
 
@@ -102,6 +109,28 @@ const STORE_COMMANDS = {
   startTimer: { targets: ['projects'], isEnabled: ({ settings }) => settings.runningTimer === null },
   stopTimer: { input: fc.nat(2000) },
 
+  createChart: {
+    input: fc.record({ name: line, width: chartSize, height: chartSize, projectId: fc.constant(null) }),
+  },
+  renameChart: { targets: ['pixelCharts'], input: line },
+  setChartProject: { targets: ['pixelCharts', 'projects'] },
+  saveChartDrawing: {
+    targets: ['pixelCharts'],
+    getArguments: ([chartId], _input, { state }) => [
+      chartId,
+      paintCells(createDrawing(getRecord(state.pixelCharts, chartId)), [2, 3], 0),
+    ],
+  },
+  duplicateChart: { targets: ['pixelCharts'], input: fc.constant(' copy') },
+  deleteChart: { targets: ['pixelCharts'] },
+
+  saveSubstitutionNote: {
+    targets: ['yarns'],
+    input: fc.record({ title: line, originalDescription: notes, body: notes }),
+    getArguments: ([yarnId], input) => [{ ...input, yarnId }],
+  },
+  deleteSubstitutionNote: { targets: ['substitutionNotes'] },
+
   updateSettings: {
     input: fc.record({
       unitSystem: fc.constantFrom('auto', 'metric', 'us'),
@@ -111,6 +140,18 @@ const STORE_COMMANDS = {
     }),
   },
 };
+
+function createYarnCommand(targets) {
+  return {
+    targets,
+    input: fc.tuple(yarnInput, line, fc.nat(2)),
+    getArguments: async (ids, [input, fiber, photoCount], { writePhotos }) => [
+      ...ids,
+      input,
+      { fiberParts: [{ fiber, percent: 100 }], photoPaths: await writePhotos(photoCount) },
+    ],
+  };
+}
 
 function createProjectRecordCommand(fields) {
   return {
@@ -129,7 +170,10 @@ const commandCall = fc.oneof(
 export const commandCalls = fc.array(commandCall, { maxLength: 40, size: 'max' });
 
 /** Runs the undo actions last, so that they meet the state that later commands have changed. */
-export async function runCommandCalls(store, calls) {
+export async function runCommandCalls(store, photoStore, calls) {
+  let photoNumber = 0;
+  const writePhotos = (length) =>
+    Promise.all(Array.from({ length }, () => photoStore.writePhoto(Uint8Array.of(++photoNumber))));
   const undoActions = [];
   for (const { actionName, input, targetIndex, isUndone } of calls) {
     const { targets = [], isEnabled = () => true, getArguments } = STORE_COMMANDS[actionName];
@@ -138,7 +182,8 @@ export async function runCommandCalls(store, calls) {
     if (!isEnabled(state) || tables.some((table) => table.length === 0)) continue;
 
     const ids = tables.map((table) => table[targetIndex % table.length].id);
-    const result = await state[actionName](...(getArguments?.(ids, input) ?? [...ids, input]));
+    const actionArguments = (await getArguments?.(ids, input, { state, writePhotos })) ?? [...ids, input];
+    const result = state[actionName](...actionArguments);
     if (isUndone && typeof result === 'function') undoActions.push(result);
   }
   for (const undoAction of undoActions) undoAction();

@@ -38,7 +38,7 @@ function describeFailure(error: unknown, t: TFunction): PromptContent {
 export function useBackupImport(onImported: () => void): () => void {
   const { t } = useTranslation();
   const { formatFullDate } = useLocale();
-  const { backupFiles, photoStore, repository, getDeviceLocale } = useServices();
+  const { backupFiles, draftStore, photoStore, repository, getDeviceLocale } = useServices();
   const store = use(StoreContext);
   const showSnackbar = useSnackbar();
   const startTask = useTaskDialog({ canceledMessage: t('backup.import.canceled'), describeFailure });
@@ -71,6 +71,7 @@ export function useBackupImport(onImported: () => void): () => void {
           task.showProgress({ title: t('backup.import.progress'), photoProgress }),
       },
     );
+    draftStore.clearDraft();
 
     // `t` is bound to the previous language, which the imported settings may have replaced.
     const i18n = createI18n(resolveLanguage(backup.database.settings.language, getDeviceLocale()));

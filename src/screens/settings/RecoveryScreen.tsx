@@ -23,7 +23,7 @@ interface RecoveryScreenProps {
 
 export function RecoveryScreen({ reason, onRecovered }: RecoveryScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { repository, photoStore } = useServices();
+  const { repository, photoStore, draftStore } = useServices();
   const { trySave } = useSaving();
   const requestConfirmation = useConfirmation();
   const startImport = useBackupImport(onRecovered);
@@ -33,6 +33,7 @@ export function RecoveryScreen({ reason, onRecovered }: RecoveryScreenProps): Re
     if (!isSaved) return;
 
     photoStore.deletePhotos(photoStore.listPhotoPaths());
+    draftStore.clearDraft();
     onRecovered();
   }
 

@@ -1,19 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
-import { useDatabase } from '@/providers/StoreContext';
-
 import { createArchive } from '../../support/backups';
 import { confirmImport } from '../../support/backupScreens';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-
-jest.mock('@/screens/stash/StashScreen', () => ({ StashScreen: MockStashScreen }));
-
-function MockStashScreen() {
-  const isEmpty = useDatabase(({ yarns }) => yarns.length === 0);
-  return isEmpty && <RestoreBackupButton />;
-}
 
 test('an import completes although its save unmounts the button', async () => {
   const { backupFiles, photoStore } = await renderApp();
