@@ -3,10 +3,12 @@ import { getLocalDate } from '@/domain/dates';
 import { MAX_COUNTER_EVENTS } from '@/domain/limits';
 import { type Counter, counterSchema } from '@/domain/schemas/counter';
 import { type Project, PROJECT_STATUSES, projectSchema, type YarnUsage } from '@/domain/schemas/project';
+import { substitutionNoteSchema } from '@/domain/schemas/substitutionNote';
 import { WEIGHT_CLASSES, type Yarn, yarnSchema } from '@/domain/schemas/yarn';
 import { convertGramsToMeters } from '@/domain/stash/balance';
 import dayjs from 'dayjs';
 
+import { createDemoCharts } from './demo/charts';
 import { createRandomSource } from './randomSource';
 
 const NAME_PREFIXES = [
@@ -94,6 +96,7 @@ export function createLargeDatabase(
     };
   }
 
+  const demoCharts = createDemoCharts(now);
   const yarns = Array.from({ length: yarnCount }, createYarn);
   const projects = Array.from({ length: projectCount }, createProject);
   const counters = projects.flatMap(({ id }) =>
@@ -127,6 +130,25 @@ export function createLargeDatabase(
         minutes: pickInteger(10, 180),
       })),
     ),
+    substitutionNotes: projects
+      .slice(0, projectCount / 4)
+      .map(({ name, updatedAt }) =>
+        substitutionNoteSchema.parse({
+          id: generateId(),
+          title: name,
+          originalDescription: `${pickItem(NAME_PREFIXES)} ${pickItem(YARN_TYPES)}`,
+          yarnId: pickItem(yarns).id,
+          updatedAt,
+        }),
+      ),
+    pixelCharts: projects
+      .slice(0, projectCount / 5)
+      .map(({ id: projectId, updatedAt }) => ({
+        ...pickItem(demoCharts),
+        id: generateId(),
+        projectId,
+        updatedAt,
+      })),
     costLines: projects.map(({ id: projectId }) => ({
       id: generateId(),
       projectId,
