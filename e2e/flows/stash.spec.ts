@@ -31,3 +31,16 @@ test('the color picker writes #RRGGBB to the Color field', async ({ app, page })
 
   await expect(page.getByRole('textbox', { name: 'Color', exact: true })).toHaveValue(/^#[0-9A-F]{6}$/);
 });
+
+test('a stash of 1,500 yarns mounts fewer than 60 cards after returning from a yarn', async ({
+  app,
+  page,
+}) => {
+  await app.openScenario('large');
+  await locateCards(page).first().click();
+
+  await app.pressButton('Back');
+
+  await expect(locateCards(page).first()).toBeVisible();
+  expect(await locateCards(page).count()).toBeLessThan(60);
+});

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { Image } from 'expo-image';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChartContent } from '@/domain/charts/drawing';
@@ -23,6 +23,8 @@ export function ChartThumbnail({ chart, className }: ChartThumbnailProps): React
   // A screen behind the editor keeps its thumbnail, so that saving a stroke does not encode a PNG.
   const [displayedChart, setDisplayedChart] = useState(chart);
   if (isFocused && displayedChart !== chart) setDisplayedChart(chart);
+  // The screen is painted first, and the PNG is encoded in a second render.
+  const encodedChart = useDeferredValue(displayedChart, null);
 
   const { width, height } = displayedChart;
   const aspectRatio = Math.max(width / height, height / width);
@@ -30,7 +32,7 @@ export function ChartThumbnail({ chart, className }: ChartThumbnailProps): React
   return (
     <View aria-hidden className={clsx('overflow-hidden bg-tint-strong', className)}>
       <Image
-        source={{ uri: renderThumbnail(displayedChart, colors) }}
+        source={encodedChart && { uri: renderThumbnail(encodedChart, colors) }}
         contentFit={aspectRatio > MAX_CROPPED_ASPECT_RATIO ? 'contain' : 'cover'}
         cachePolicy="memory"
         accessibilityLabel=""

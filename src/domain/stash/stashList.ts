@@ -88,3 +88,9 @@ export function sumStock(entries: readonly StashEntry[]): { grams: number; lengt
     lengthM: sumValues(stockedEntries, ({ balance }) => balance.remainingLengthM),
   };
 }
+
+/** Sorts a copy by name, with the yarns in stock before the others. */
+export function sortInStockFirst(entries: readonly StashEntry[], collator: Intl.Collator): StashEntry[] {
+  const entriesByName = sortStash(entries, 'nameAscending', collator);
+  return [...entriesByName.filter(isInStock), ...entriesByName.filter((entry) => !isInStock(entry))];
+}

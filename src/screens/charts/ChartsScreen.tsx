@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { useNewChartSheet } from '@/components/charts/sheets/useNewChartSheet';
 import { EmptyState } from '@/components/common/content/EmptyState';
 import { Button } from '@/components/common/controls/Button';
 import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '@/components/common/controls/FloatingAddButton';
+import { RecordList } from '@/components/common/layout/RecordList';
 import { Screen } from '@/components/common/layout/Screen';
 import { ScreenHeader } from '@/components/common/layout/ScreenHeader';
 import type { PixelChart } from '@/domain/schemas/pixelChart';
@@ -44,7 +45,7 @@ export function ChartsScreen({ navigation }: RouteProps<'Charts'>): ReactNode {
         </EmptyState>
       ) : (
         <>
-          <FlashList
+          <RecordList
             ref={listRef}
             data={charts}
             numColumns={2}
@@ -56,7 +57,6 @@ export function ChartsScreen({ navigation }: RouteProps<'Charts'>): ReactNode {
                 onMenuPress={() => openChartMenu(chart)}
               />
             )}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{
               paddingHorizontal: SPACING.screen - SPACING.gap / 2,
               paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE,

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from '@/components/common/controls/FloatingAddButton';
+import { RecordList } from '@/components/common/layout/RecordList';
 import { Screen } from '@/components/common/layout/Screen';
 import { TabHeader } from '@/components/common/layout/TabHeader';
 import { ProjectCard } from '@/components/projects/list/ProjectCard';
@@ -36,13 +36,12 @@ export function ProjectsScreen(): ReactNode {
         <ProjectsEmptyState status={status} onAdd={handleAdd} onShowActive={() => setStatus('active')} />
       ) : (
         <>
-          <FlashList
+          <RecordList
             key={status}
             data={projects}
             keyExtractor={(project) => project.id}
             renderItem={({ item }) => <ProjectCard project={item} />}
             ListHeaderComponent={status === 'active' ? RecentCounterCard : null}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{
               paddingHorizontal: SPACING.screen,
               paddingBottom: FLOATING_BUTTON_CLEARANCE,

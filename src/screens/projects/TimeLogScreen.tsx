@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/common/content/ListRow';
 import { Section } from '@/components/common/content/Section';
 import { AddButton } from '@/components/common/controls/AddButton';
 import { MissingRecordScreen } from '@/components/common/layout/MissingRecordScreen';
+import { RecordList } from '@/components/common/layout/RecordList';
 import { Screen, useContentPadding } from '@/components/common/layout/Screen';
 import { ScreenHeader } from '@/components/common/layout/ScreenHeader';
 import { useOverlay } from '@/components/common/overlays/useOverlay';
@@ -50,11 +50,10 @@ export function TimeLogScreen({ route }: RouteProps<'TimeLog'>): ReactNode {
         subtitle={project.name}
         action={<AddButton accessibilityLabel={t('time.addEntry')} onPress={openEntrySheet} />}
       />
-      <FlashList
+      <RecordList
         data={entries}
         keyExtractor={(entry) => entry.id}
         contentContainerStyle={contentPadding}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="gap-3">
             <TimerCard projectId={projectId} />

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import licenses from '@/assets/licenses.json';
 import { GroupedListItem } from '@/components/common/content/GroupedListItem';
+import { RecordList } from '@/components/common/layout/RecordList';
 import { Screen, useContentPadding } from '@/components/common/layout/Screen';
 import { ScreenHeader } from '@/components/common/layout/ScreenHeader';
 import { LicenseRow } from '@/components/settings/LicenseRow';
@@ -17,7 +17,7 @@ export function LicensesScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('about.libraries')} />
-      <FlashList
+      <RecordList
         data={LIBRARY_LICENSES}
         keyExtractor={(license) => license.packageName}
         contentContainerStyle={contentPadding}

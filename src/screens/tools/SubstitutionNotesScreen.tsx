@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/content/EmptyState';
 import { AddButton } from '@/components/common/controls/AddButton';
 import { Button } from '@/components/common/controls/Button';
+import { RecordList } from '@/components/common/layout/RecordList';
 import { Screen, useContentPadding } from '@/components/common/layout/Screen';
 import { ScreenHeader } from '@/components/common/layout/ScreenHeader';
 import { SubstitutionNoteCard } from '@/components/tools/notes/SubstitutionNoteCard';
@@ -32,14 +32,13 @@ export function SubstitutionNotesScreen({ navigation }: RouteProps<'Substitution
         action={hasNotes && <AddButton accessibilityLabel={t('tools.notes.add')} onPress={openEditor} />}
       />
       {hasNotes ? (
-        <FlashList
+        <RecordList
           data={notes}
           keyExtractor={(note) => note.id}
           renderItem={({ item: note }) => (
             <SubstitutionNoteCard note={note} today={today} onPress={() => openEditor(note.id)} />
           )}
           contentContainerStyle={contentPadding}
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       ) : (
         <EmptyState title={t('tools.notes.empty.title')} message={t('tools.notes.empty.message')}>

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Divider } from '@/components/common/content/Divider';
 import { ListRow } from '@/components/common/content/ListRow';
+import { RecordList } from '@/components/common/layout/RecordList';
 import { Sheet } from '@/components/common/overlays/Sheet';
 import { ProjectCover } from '@/components/projects/ProjectCover';
 import { PROJECT_STATUSES } from '@/domain/schemas/project';
@@ -31,7 +31,7 @@ export function ProjectPickerSheet({ onPick, onClose }: ProjectPickerSheetProps)
   return (
     <Sheet title={t('charts.project.choose')} hasList={hasProjects} onClose={onClose}>
       {hasProjects ? (
-        <FlashList
+        <RecordList
           data={projects}
           keyExtractor={(project) => project.id}
           renderItem={({ item: project }) => (

@@ -29,13 +29,15 @@ interface YarnBallProps {
   size: DimensionValue;
 }
 
+/** The shapes use currentColor, so that a recycled list item changes one prop instead of rerendering them. */
 export function YarnBall({ colorHex = DEFAULT_YARN_COLOR, size }: YarnBallProps): ReactNode {
   const clipId = useId();
   const gradientId = useId();
+  const outlineColor = getOutlineColor(colorHex);
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Svg width="100%" height="100%" viewBox="0 0 120 120" fill="none">
+      <Svg width="100%" height="100%" viewBox="0 0 120 120" fill="none" color={colorHex}>
         <Defs>
           <ClipPath id={clipId}>
             <Circle cx={58} cy={58} r={44} />
@@ -48,19 +50,14 @@ export function YarnBall({ colorHex = DEFAULT_YARN_COLOR, size }: YarnBallProps)
           </RadialGradient>
         </Defs>
         <Ellipse cx={58} cy={103} rx={32} ry={4.5} fill="#000" fillOpacity={0.1} />
-        <Path d={TAIL_PATH} stroke={colorHex} strokeWidth={3.6} strokeLinecap="round" />
+        <Path d={TAIL_PATH} stroke="currentColor" strokeWidth={3.6} strokeLinecap="round" />
         <Path d={TAIL_PATH} stroke="#000" strokeOpacity={0.14} strokeWidth={3.6} strokeLinecap="round" />
         <G clipPath={`url(#${clipId})`}>
           {WINDINGS.map(({ band, bandWidth, outlinePath }) => (
             <G key={band.cx}>
               <Circle {...band} stroke="#000" strokeOpacity={0.13} strokeWidth={bandWidth + 6} />
-              <Circle {...band} stroke={colorHex} strokeWidth={bandWidth} />
-              <Path
-                d={outlinePath}
-                stroke={getOutlineColor(colorHex)}
-                strokeOpacity={0.24}
-                strokeWidth={1.3}
-              />
+              <Circle {...band} stroke="currentColor" strokeWidth={bandWidth} />
+              <Path d={outlinePath} stroke={outlineColor} strokeOpacity={0.24} strokeWidth={1.3} />
             </G>
           ))}
         </G>

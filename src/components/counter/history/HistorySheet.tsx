@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Divider } from '@/components/common/content/Divider';
 import { ListRow } from '@/components/common/content/ListRow';
+import { RecordList } from '@/components/common/layout/RecordList';
 import { Sheet } from '@/components/common/overlays/Sheet';
 import { useToday } from '@/hooks/useCurrentTime';
 import { useSaving } from '@/hooks/useSaving';
@@ -48,7 +48,7 @@ export function HistorySheet({ counterId, onClose }: HistorySheetProps): ReactNo
   }
   return (
     <Sheet title={t('counter.history.title')} hasList onClose={onClose}>
-      <FlashList
+      <RecordList
         data={events}
         keyExtractor={(event) => event.id}
         renderItem={({ item: event, index }) => (

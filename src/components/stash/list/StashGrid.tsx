@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/common/controls/FloatingAddButton';
+import { RecordList } from '@/components/common/layout/RecordList';
 import type { StashEntry, StashFilter, StashOrder } from '@/domain/stash/stashList';
 import { useYarnAddedListener } from '@/hooks/useYarnAddedListener';
 import { SPACING } from '@/styles/theme';
@@ -32,7 +33,7 @@ export function StashGrid({ entries, filter, order }: StashGridProps): ReactNode
   });
 
   return (
-    <FlashList
+    <RecordList
       key={columnCount}
       ref={listRef}
       data={entries}
@@ -40,8 +41,6 @@ export function StashGrid({ entries, filter, order }: StashGridProps): ReactNode
       keyExtractor={({ yarn }) => yarn.id}
       renderItem={({ item }) => <YarnCard entry={item} />}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: SPACING.screen - SPACING.gap / 2,
         paddingBottom: FLOATING_BUTTON_CLEARANCE,

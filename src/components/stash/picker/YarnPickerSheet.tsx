@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,24 +8,17 @@ import { AppText } from '@/components/common/AppText';
 import { Divider } from '@/components/common/content/Divider';
 import { Button } from '@/components/common/controls/Button';
 import { SearchField } from '@/components/common/controls/SearchField';
+import { RecordList } from '@/components/common/layout/RecordList';
 import { Sheet } from '@/components/common/overlays/Sheet';
 import type { Yarn } from '@/domain/schemas/yarn';
 import { searchEntries } from '@/domain/stash/search';
-import { isInStock, type StashEntry } from '@/domain/stash/stashList';
+import { sortInStockFirst } from '@/domain/stash/stashList';
 import { useYarnAddedListener } from '@/hooks/useYarnAddedListener';
 import { useLocale } from '@/providers/LocaleProvider';
 import { useDatabase } from '@/providers/StoreContext';
 import { selectStashEntries } from '@/store/selectors/yarnSelectors';
 
 import { YarnRow } from './YarnRow';
-
-function sortInStockFirst(entries: StashEntry[], collator: Intl.Collator): StashEntry[] {
-  const getStockRank = (entry: StashEntry): number => (isInStock(entry) ? 0 : 1);
-  return [...entries].sort(
-    (first, second) =>
-      getStockRank(first) - getStockRank(second) || collator.compare(first.yarn.name, second.yarn.name),
-  );
-}
 
 interface YarnPickerSheetProps {
   onPick: (yarn: Yarn) => void;
@@ -71,7 +63,7 @@ export function YarnPickerSheet({ onPick, onClose }: YarnPickerSheetProps): Reac
           <View className="px-4 pb-1">
             <SearchField value={query} placeholder={t('stash.searchPlaceholder')} onChangeText={setQuery} />
           </View>
-          <FlashList
+          <RecordList
             data={searchEntries(sortedEntries, query)}
             keyExtractor={({ yarn }) => yarn.id}
             renderItem={({ item: { yarn } }) => <YarnRow yarn={yarn} onPress={() => pickYarn(yarn)} />}
@@ -81,8 +73,6 @@ export function YarnPickerSheet({ onPick, onClose }: YarnPickerSheetProps): Reac
                 {t('usage.picker.noMatches')}
               </AppText>
             }
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
           />
         </>
       )}
