@@ -32,3 +32,12 @@ export async function importFromSettings({ app, page, t }, bytes) {
   await app.pressButton(t('backup.import.confirm'));
   await app.getText(t('backup.import.done')).waitFor();
 }
+
+export async function downloadBackup({ app, page, t }) {
+  await app.openTab('settings');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.pressRow(t('backup.export.action')),
+  ]);
+  return download;
+}

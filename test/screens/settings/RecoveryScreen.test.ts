@@ -50,6 +50,25 @@ describe('Start empty', () => {
     expectNoChange(device);
   });
 
+  test('discards an editor draft', async () => {
+    const { services } = await renderWithStoredValue();
+    const values = {
+      name: 'Hat',
+      patternName: '',
+      needleMm: '',
+      notes: '',
+      status: 'planned',
+      startDate: null,
+      finishDate: null,
+    };
+    services.draftStore.saveDraft({ kind: 'project', values, photoPaths: ['photos/yarn.jpg'] });
+    expect(services.draftStore.loadDraft()).not.toBeNull();
+
+    await confirmStartEmpty();
+
+    expect(services.draftStore.loadDraft()).toBeNull();
+  });
+
   test('opens an empty stash', async () => {
     await renderWithStoredValue();
 

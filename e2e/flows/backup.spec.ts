@@ -3,17 +3,8 @@ import { readFileSync } from 'node:fs';
 
 import { strFromU8, unzipSync } from 'fflate';
 
-import { importFromSettings, readSampleBackup } from './support/backups';
-import { expect, test } from './support/fixtures';
-
-async function downloadBackup({ app, page, t }) {
-  await app.openTab('settings');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    app.pressRow(t('backup.export.action')),
-  ]);
-  return download;
-}
+import { downloadBackup, importFromSettings, readSampleBackup } from '../support/backups';
+import { expect, test } from '../support/fixtures';
 
 /** Returns the tables of a download, with each photo's bytes instead of its generated filePath. */
 async function readTables(download) {
