@@ -8,7 +8,7 @@ import type { BackupFiles } from './BackupFiles';
 import type { PhotoPicker } from './PhotoPicker';
 import type { PhotoStore } from './PhotoStore';
 
-export interface Clock {
+interface Clock {
   getCurrentTime(): Date;
 }
 

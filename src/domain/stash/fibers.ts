@@ -32,12 +32,12 @@ const typedPercentSchema = fiberPartSchema.shape.percent.refine(
 );
 
 /** Returns the key under which two fiber names are equal: without differences of case, spacing or width. */
-export function normalizeFiberName(fiber: string): string {
+function normalizeFiberName(fiber: string): string {
   return fiber.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
 /** Rounds the sum, because 33.4 + 33.3 + 33.3 is 99.99999999999999. */
-export function sumFiberPercents(parts: readonly Pick<FiberPart, 'percent'>[]): number {
+function sumFiberPercents(parts: readonly Pick<FiberPart, 'percent'>[]): number {
   const total = sumValues(parts, (part) => part.percent);
   return roundToDecimals(total, 2);
 }

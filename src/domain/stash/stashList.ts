@@ -33,7 +33,7 @@ export const EMPTY_STASH_FILTER: StashFilter = { query: '', stock: 'all', weight
 type EntryComparator = (first: StashEntry, second: StashEntry) => number;
 
 /** An over-used yarn counts as used up. */
-export function isInStock({ balance }: StashEntry): boolean {
+function isInStock({ balance }: StashEntry): boolean {
   return balance.remainingGrams > 0;
 }
 

@@ -7,7 +7,7 @@ export const stash = {
   deleteYarn: 'Delete yarn',
   deleteMessage: 'Its details and photos go with it. This cannot be undone.',
   deleteMessageInUse_one:
-    'The project that uses it will keep the yarn name as text, along with its cost. The other details and photos are deleted. This cannot be undone.',
+    'The {{count}} project that uses it will keep the yarn name as text, along with its cost. The other details and photos are deleted. This cannot be undone.',
   deleteMessageInUse_other:
     'The {{count}} projects that use it will keep the yarn name as text, along with its cost. The other details and photos are deleted. This cannot be undone.',
   searchPlaceholder: 'Name, color or fiber',

@@ -6,7 +6,7 @@ import { removeYarn } from '@/domain/stash/removal';
 import type { ActionContext } from '../ActionContext';
 import { saveWithPhotos } from './saveWithPhotos';
 
-export type YarnInput = Omit<Yarn, 'id' | 'createdAt' | 'updatedAt'>;
+type YarnInput = Omit<Yarn, 'id' | 'createdAt' | 'updatedAt'>;
 
 /** Each list replaces the yarn's current one. An absent list is left unchanged. */
 interface YarnChildren {
