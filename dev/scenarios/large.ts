@@ -130,25 +130,21 @@ export function createLargeDatabase(
         minutes: pickInteger(10, 180),
       })),
     ),
-    substitutionNotes: projects
-      .slice(0, projectCount / 4)
-      .map(({ name, updatedAt }) =>
-        substitutionNoteSchema.parse({
-          id: generateId(),
-          title: name,
-          originalDescription: `${pickItem(NAME_PREFIXES)} ${pickItem(YARN_TYPES)}`,
-          yarnId: pickItem(yarns).id,
-          updatedAt,
-        }),
-      ),
-    pixelCharts: projects
-      .slice(0, projectCount / 5)
-      .map(({ id: projectId, updatedAt }) => ({
-        ...pickItem(demoCharts),
+    substitutionNotes: projects.slice(0, projectCount / 4).map(({ name, updatedAt }) =>
+      substitutionNoteSchema.parse({
         id: generateId(),
-        projectId,
+        title: name,
+        originalDescription: `${pickItem(NAME_PREFIXES)} ${pickItem(YARN_TYPES)}`,
+        yarnId: pickItem(yarns).id,
         updatedAt,
-      })),
+      }),
+    ),
+    pixelCharts: projects.slice(0, projectCount / 5).map(({ id: projectId, updatedAt }) => ({
+      ...pickItem(demoCharts),
+      id: generateId(),
+      projectId,
+      updatedAt,
+    })),
     costLines: projects.map(({ id: projectId }) => ({
       id: generateId(),
       projectId,

@@ -7,9 +7,9 @@ export const stash = {
   deleteYarn: 'Delete yarn',
   deleteMessage: 'Its details and photos go with it. This cannot be undone.',
   deleteMessageInUse_one:
-    'The {{count}} project that uses it will keep the yarn name as text, along with its cost. The other details and photos are deleted. This cannot be undone.',
+    '{{count}} project uses it, and will keep the yarn name as text, along with its cost. The other details and photos are deleted. This cannot be undone.',
   deleteMessageInUse_other:
-    'The {{count}} projects that use it will keep the yarn name as text, along with its cost. The other details and photos are deleted. This cannot be undone.',
+    '{{count}} projects use it, and will keep the yarn name as text, along with its cost. The other details and photos are deleted. This cannot be undone.',
   searchPlaceholder: 'Name, color or fiber',
   yarnCount_one: '{{total}} yarn',
   yarnCount_other: '{{total}} yarns',
