@@ -61,8 +61,8 @@ export const projects = {
     title: 'Off the needles',
     open: 'Summary',
     period: '{{start}} to {{finish}}',
-    days_one: '{{count}} day',
-    days_other: '{{count}} days',
+    days_one: '{{count}}\u00A0day',
+    days_other: '{{count}}\u00A0days',
     yarnLength: '{{length}} of yarn',
   },
   measurements: {

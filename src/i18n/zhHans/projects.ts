@@ -62,8 +62,8 @@ export const projects: typeof english = {
     title: '收针啦',
     open: '完工小结',
     period: '{{start}}至{{finish}}',
-    days_one: '{{count}} 天',
-    days_other: '{{count}} 天',
+    days_one: '{{count}}\u00A0天',
+    days_other: '{{count}}\u00A0天',
     yarnLength: '用线 {{length}}',
   },
   measurements: {

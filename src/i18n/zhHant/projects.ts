@@ -62,8 +62,8 @@ export const projects: typeof english = {
     title: '收針完工',
     open: '完工摘要',
     period: '{{start}}至{{finish}}',
-    days_one: '{{count}} 天',
-    days_other: '{{count}} 天',
+    days_one: '{{count}}\u00A0天',
+    days_other: '{{count}}\u00A0天',
     yarnLength: '用線 {{length}}',
   },
   measurements: {

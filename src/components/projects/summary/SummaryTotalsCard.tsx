@@ -12,7 +12,7 @@ import { selectProjectProgress, selectProjectUsages } from '@/store/selectors/pr
 
 import { CostMetric } from '../money/CostMetric';
 
-const METRIC_CLASS = 'min-w-[45%] grow items-center';
+const METRIC_CLASS = 'min-w-[40%] grow items-center';
 
 interface SummaryTotalsCardProps {
   projectId: string;
