@@ -17,12 +17,17 @@ test('counter at a reminder and at its target', async ({ app, t }) => {
   await app.captureState('counter-target');
 });
 
-test('counter without a target', async ({ app }) => {
+test('counter without a target, history or reminders', async ({ app, t }) => {
   await app.openScenario('demo');
   await app.openTab('projects');
   await app.pressRow('Night Socks');
   await app.pressRow('First sock');
   await app.captureState('counter-plain');
+  await app.pressButton(t('counter.history.title'));
+  await app.captureState('counter-history-empty');
+  await app.pressButton(t('common.close'));
+  await app.pressButton(t('counter.reminders.title'));
+  await app.captureState('counter-reminders-empty');
 });
 
 test('counter with extreme values', async ({ app, t }) => {

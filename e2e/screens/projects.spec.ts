@@ -94,6 +94,16 @@ test('yarn used sheet', async ({ app, t }) => {
   await app.captureState('usage-over-used');
 });
 
+test('yarn picker with an empty stash', async ({ app, t }) => {
+  await app.openScenario('empty');
+  await app.openTab('projects');
+  await app.pressButton(t('projects.startProject'));
+  await app.fillField(t('common.name'), 'Ember Hat');
+  await app.pressButton(t('common.save'));
+  await app.pressButton(t('usage.add'));
+  await app.captureState('usage-picker-empty');
+});
+
 test('measurement and money sheets', async ({ app, t }) => {
   await openProject(app, 'Harbor Cardigan');
   await app.pressRow('Chest');
