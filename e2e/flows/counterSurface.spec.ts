@@ -5,7 +5,8 @@ import { expect, test } from '../support/fixtures';
 // The viewport is 390 wide, so the zones meet at x = 144.3. The number covers y = 450.
 const NUMBER_Y = 450;
 
-test.beforeEach(async ({ app }) => {
+test.beforeEach(async ({ app, page }) => {
+  await page.clock.install();
   await app.openScenario('demo');
   await app.openTab('projects');
   await app.pressRow('Keep counting');
@@ -23,15 +24,21 @@ for (const { x, expectedCount } of [
   });
 }
 
-test('a swipe does not count', async ({ app, page }) => {
-  await page.mouse.move(350, NUMBER_Y);
-  await page.mouse.down();
-  await page.mouse.move(200, NUMBER_Y, { steps: 3 });
-  await page.mouse.up();
-  await app.pressButton('Subtract 1');
+// Pressable in react-native-web calls onPressIn 50 ms into a touch, or at its release if that comes first.
+for (const durationMs of [10, 100]) {
+  test(`a swipe of ${durationMs} ms does not count`, async ({ app, page }) => {
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await page.mouse.move(350, NUMBER_Y);
+    await page.mouse.down();
+    await page.clock.runFor(durationMs);
+    await page.mouse.move(200, NUMBER_Y, { steps: 3 });
+    await page.mouse.up();
+    await page.clock.resume();
+    await app.pressButton('Subtract 1');
 
-  await expect(page.getByTestId('count')).toHaveText('41');
-});
+    await expect(page.getByTestId('count')).toHaveText('41');
+  });
+}
 
 test('a long press opens the editor without counting', async ({ page }) => {
   await page.mouse.move(350, NUMBER_Y);

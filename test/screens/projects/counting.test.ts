@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
 
@@ -11,43 +11,15 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
-function getIncrementZone() {
-  return screen.getByLabelText('Add 1');
-}
-
-async function dragOnIncrementZone(distance) {
-  await fireEventAsync(getIncrementZone(), 'pressIn', { nativeEvent: { pageX: 300, pageY: 400 } });
-  await fireEventAsync.press(getIncrementZone(), { nativeEvent: { pageX: 300, pageY: 400 + distance } });
-}
-
 test('three presses without a render between them add three steps', async () => {
   const { repository } = await renderCounterScreen();
-  const incrementZone = getIncrementZone();
+  const incrementZone = screen.getByLabelText('Add 1');
 
   await act(async () => {
     for (let pressIndex = 0; pressIndex < 3; pressIndex++) fireEvent.press(incrementZone);
   });
 
   expect(repository.loadDatabase().counters[0].value).toBe(3);
-});
-
-test.each([
-  [5, '1'],
-  [120, '0'],
-])('a touch that moves %d points gives count %s', async (distance, expectedCount) => {
-  await renderCounterScreen();
-
-  await dragOnIncrementZone(distance);
-
-  expect(getCountReadout()).toHaveTextContent(expectedCount);
-});
-
-test('a long press opens the editor without counting', async () => {
-  await renderCounterScreen({ value: 7 });
-
-  await fireEventAsync(getIncrementZone(), 'longPress');
-
-  expect(screen.getByLabelText('Count')).toHaveDisplayValue('7');
 });
 
 test('only the step that crosses the target plays the target haptic', async () => {
