@@ -8,6 +8,7 @@ const nodeProject = {
   displayName: 'node',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testRegex: PLATFORM_INDEPENDENT_PATTERN,
+  setupFilesAfterEnv: ['<rootDir>/test/seedPropertyTests.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
 };
 

@@ -25,5 +25,5 @@ test('any state that the actions reach exports and imports to the same records a
     });
   });
 
-  await fc.assert(property, { seed: 1, numRuns: 200 });
+  await fc.assert(property, { numRuns: 200 });
 });
