@@ -30,13 +30,26 @@ function discardDirectory(directory: Directory, openHandle?: FileHandle): void {
   }
 }
 
+/** Deletes the truncated file that a failed copy leaves in `directory`, but never an entry that existed before. */
+async function copyWithCleanup(file: File, directory: Directory): Promise<void> {
+  const findCopy = (): File | Directory | undefined =>
+    directory.list().find(({ name }) => name === file.name);
+  const hasExistingEntry = findCopy() !== undefined;
+  try {
+    await file.copy(directory);
+  } catch (error) {
+    if (!hasExistingEntry) findCopy()?.delete();
+    throw error;
+  }
+}
+
 /** On a name collision, copies `name.zip` as `name-2.zip`, `name-3.zip` and so on. */
 async function copyUnderUnusedName(file: File, directory: Directory): Promise<void> {
   const originalName = file.name;
   try {
     for (let copyNumber = 2; ; copyNumber++) {
       try {
-        return await file.copy(directory);
+        return await copyWithCleanup(file, directory);
       } catch (error) {
         if (!hasErrorCode(error, 'ERR_DESTINATION_ALREADY_EXISTS')) throw error;
       }

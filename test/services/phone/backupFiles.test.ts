@@ -111,6 +111,27 @@ describe('saveToDirectory', () => {
     await expect(writeExportFile().saveToDirectory()).rejects.toThrow('ERR_UNABLE_TO_COPY');
   });
 
+  test('deletes the truncated file of a failed copy', async () => {
+    jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async () => {
+      new File(userDirectory, FILE_NAME).write(new Uint8Array([1]));
+      throw createCodedError('ERR_UNABLE_TO_COPY');
+    });
+
+    await expect(writeExportFile().saveToDirectory()).rejects.toThrow();
+
+    expect(userDirectory.list()).toEqual([]);
+  });
+
+  test('keeps an existing file of the same name when the copy fails', async () => {
+    const existingFile = new File(userDirectory, FILE_NAME);
+    existingFile.write(new Uint8Array([7]));
+    jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(createCodedError('ERR_UNABLE_TO_COPY'));
+
+    await expect(writeExportFile().saveToDirectory()).rejects.toThrow();
+
+    expect([...existingFile.bytesSync()]).toEqual([7]);
+  });
+
   describe('after a name collision', () => {
     beforeEach(() => {
       jest
