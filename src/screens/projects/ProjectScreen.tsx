@@ -9,10 +9,10 @@ import { MissingRecordScreen } from '@/components/common/layout/MissingRecordScr
 import { CountersSection } from '@/components/counter/CountersSection';
 import { MeasurementsSection } from '@/components/projects/detail/MeasurementsSection';
 import { NotesSection } from '@/components/projects/detail/NotesSection';
+import { ProjectBanner } from '@/components/projects/detail/ProjectBanner';
 import { ProjectTotalsCard } from '@/components/projects/detail/ProjectTotalsCard';
 import { useProjectMenu } from '@/components/projects/detail/useProjectMenu';
 import { MoneySection } from '@/components/projects/money/MoneySection';
-import { ProjectCover } from '@/components/projects/ProjectCover';
 import { StatusChips } from '@/components/projects/status/StatusChips';
 import { YarnUsedSection } from '@/components/projects/usage/YarnUsedSection';
 import { TimeSection } from '@/components/time/TimeSection';
@@ -47,7 +47,7 @@ export function ProjectScreen({ route, navigation }: RouteProps<'Project'>): Rea
     <CoverScreen
       title={project.name}
       subtitle={subtitle}
-      cover={<ProjectCover projectId={projectId} swatchSize="banner" className="flex-1" />}
+      cover={<ProjectBanner projectId={projectId} />}
       coverHeight={COVER_HEIGHT}
       actions={[
         {

@@ -33,6 +33,18 @@ test('a project draft is reopened at launch and saves', async () => {
   ]);
 });
 
+test('the cover photo opens the viewer', async () => {
+  const { photoPicker } = await renderProjectScreen();
+  photoPicker.imageUris = ['first', 'second'];
+  await pressButton('Edit notes and photos');
+  await addPhoto();
+  await pressButton('Save');
+
+  await pressButton('View photo');
+
+  expect(screen.getByText('Photo 1 of 2')).toBeVisible();
+});
+
 describe('finish summary', () => {
   let services;
 
