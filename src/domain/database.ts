@@ -40,7 +40,14 @@ export function createEmptyDatabase(currencySymbol = '$'): Database {
     costLines: [],
     substitutionNotes: [],
     pixelCharts: [],
-    settings: { unitSystem: 'auto', language: 'auto', theme: 'auto', currencySymbol, runningTimer: null },
+    settings: {
+      unitSystem: 'auto',
+      language: 'auto',
+      theme: 'auto',
+      currencySymbol,
+      stashOrder: 'newest',
+      runningTimer: null,
+    },
   };
 }
 

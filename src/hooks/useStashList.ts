@@ -1,17 +1,18 @@
 import { useMemo, useState } from 'react';
 
+import type { StashOrder } from '@/domain/schemas/settings';
 import {
   EMPTY_STASH_FILTER,
   filterStash,
   sortStash,
   type StashEntry,
   type StashFilter,
-  type StashOrder,
 } from '@/domain/stash/stashList';
 import { useLocale } from '@/providers/LocaleProvider';
-import { useAppStore, useDatabase } from '@/providers/StoreContext';
+import { useActions, useAppStore, useDatabase } from '@/providers/StoreContext';
 import { selectStashEntries } from '@/store/selectors/yarnSelectors';
 
+import { useSaving } from './useSaving';
 import { useYarnAddedListener } from './useYarnAddedListener';
 
 interface StashList {
@@ -28,9 +29,11 @@ interface StashList {
 export function useStashList(): StashList {
   const { collator } = useLocale();
   const store = useAppStore();
+  const { updateSettings } = useActions();
+  const { trySave } = useSaving();
   const allEntries = useDatabase(selectStashEntries);
   const [filter, setFilter] = useState(EMPTY_STASH_FILTER);
-  const [order, setOrder] = useState<StashOrder>('newest');
+  const order = useDatabase((database) => database.settings.stashOrder);
   // Sorting comes first, so that a keystroke in the search field only filters.
   const sortedEntries = useMemo(() => sortStash(allEntries, order, collator), [allEntries, order, collator]);
 
@@ -47,6 +50,6 @@ export function useStashList(): StashList {
     order,
     updateFilter: (changes) => setFilter((currentFilter) => ({ ...currentFilter, ...changes })),
     clearFilter: () => setFilter(EMPTY_STASH_FILTER),
-    setOrder,
+    setOrder: (stashOrder) => trySave(() => updateSettings({ stashOrder })),
   };
 }

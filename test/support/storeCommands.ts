@@ -137,6 +137,7 @@ const STORE_COMMANDS = {
       language: fc.constantFrom('auto', 'en', 'zhHans', 'zhHant'),
       theme: fc.constantFrom('auto', 'light', 'dark'),
       currencySymbol: line,
+      stashOrder: fc.constantFrom('newest', 'nameAscending', 'fewestGrams'),
     }),
   },
 };

@@ -1,19 +1,10 @@
 import { sumValues } from '../numbers';
 import type { YarnBalance } from './balance';
 import { searchEntries } from './search';
+import type { StashOrder } from '../schemas/settings';
 import type { WeightClass, Yarn } from '../schemas/yarn';
 
 export const STOCK_FILTERS = ['all', 'inStock', 'usedUp'] as const;
-export const STASH_ORDERS = [
-  'newest',
-  'oldest',
-  'nameAscending',
-  'nameDescending',
-  'mostGrams',
-  'fewestGrams',
-] as const;
-
-export type StashOrder = (typeof STASH_ORDERS)[number];
 
 export interface StashEntry {
   yarn: Yarn;

@@ -4,7 +4,7 @@ import { Dimensions } from 'react-native';
 
 import { createProjectFixture, createUsageFixture, createYarnFixture } from '../../fixtures/records';
 import { fillFields, pressButton, pressElement, selectOption } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
+import { renderApp, restartApp } from '../../support/renderApp';
 import { fillRequiredYarnFields } from '../../support/stashScreens';
 
 function renderStash() {
@@ -91,6 +91,16 @@ test('the sort menu reorders the list', async () => {
 
   await pressButton('Sort by');
   await selectOption('Name, A to Z');
+
+  expect(getListProps().data.map(({ yarn }) => yarn.name)).toEqual(['Moss Merino', 'Night Sock']);
+});
+
+test('the sort order persists across a restart', async () => {
+  const services = await renderStash();
+  await pressButton('Sort by');
+  await selectOption('Name, A to Z');
+
+  await restartApp(services);
 
   expect(getListProps().data.map(({ yarn }) => yarn.name)).toEqual(['Moss Merino', 'Night Sock']);
 });

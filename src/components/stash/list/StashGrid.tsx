@@ -4,7 +4,8 @@ import { useWindowDimensions } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/common/controls/FloatingAddButton';
 import { RecordList } from '@/components/common/layout/RecordList';
-import type { StashEntry, StashFilter, StashOrder } from '@/domain/stash/stashList';
+import type { StashOrder } from '@/domain/schemas/settings';
+import type { StashEntry, StashFilter } from '@/domain/stash/stashList';
 import { useYarnAddedListener } from '@/hooks/useYarnAddedListener';
 import { SPACING } from '@/styles/theme';
 

@@ -12,7 +12,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/controls/IconButton';
 import { TabHeader } from '@/components/common/layout/TabHeader';
 import { useMenu } from '@/components/common/overlays/useMenu';
-import { STASH_ORDERS, type StashEntry, type StashOrder, sumStock } from '@/domain/stash/stashList';
+import { STASH_ORDERS, type StashOrder } from '@/domain/schemas/settings';
+import { type StashEntry, sumStock } from '@/domain/stash/stashList';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useLocale } from '@/providers/LocaleProvider';
 
