@@ -50,12 +50,12 @@ export async function exportBackup(
   async function addPhoto(filePath: string): Promise<void> {
     // One unusable photo must not prevent a backup of everything else.
     const bytes = await photoStore.readPhoto(filePath).catch(() => null);
-    if (bytes && bytes.length <= MAX_PHOTO_BYTES) writer.addUncompressedEntry(filePath, bytes);
+    if (bytes && bytes.length <= MAX_PHOTO_BYTES) writer.addEntry(filePath, bytes);
     else missingPhotoCount += 1;
   }
 
   try {
-    writer.addCompressedEntry(DATA_FILE_NAME, dataBytes);
+    writer.addEntry(DATA_FILE_NAME, dataBytes);
     await processSequentially(photoPaths, progressOptions, addPhoto);
     const byteCount = writer.finishArchive();
     runFileOperation(fileName, () => file.closeFile());

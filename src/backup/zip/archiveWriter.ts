@@ -1,5 +1,5 @@
 import { buf as calculateCrc } from 'crc-32';
-import { deflateSync, Zip, type ZipInputFile } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import { METHOD_DEFLATE } from './constants';
 
@@ -9,8 +9,8 @@ const BLOCK_HEADER_SIZE = 5;
 const MODIFICATION_TIME = new Date(2020, 0, 1, 12);
 
 interface ArchiveWriter {
-  addCompressedEntry(path: string, bytes: Uint8Array): void;
-  addUncompressedEntry(path: string, bytes: Uint8Array): void;
+  /** Does not compress: a JPEG would not shrink, and deflating JSON blocks the thread for about 1 s per MB. */
+  addEntry(path: string, bytes: Uint8Array): void;
   /** Writes the central directory and returns the size of the archive in bytes. */
   finishArchive(): number;
 }
@@ -42,7 +42,7 @@ export function createArchiveWriter(writeBytes: (chunk: Uint8Array) => void): Ar
     archiveSize += chunk.length;
   });
 
-  function addEntry(path: string, bytes: Uint8Array, deflatedBytes: Uint8Array<ArrayBuffer>): void {
+  function addEntry(path: string, bytes: Uint8Array): void {
     // A custom ZipInputFile replaces fflate's CRC loop, which is about 4 times slower under Hermes.
     const entry: ZipInputFile = {
       filename: path,
@@ -52,12 +52,11 @@ export function createArchiveWriter(writeBytes: (chunk: Uint8Array) => void): Ar
       mtime: MODIFICATION_TIME,
     };
     zip.add(entry);
-    entry.ondata?.(null, deflatedBytes, true);
+    entry.ondata?.(null, encodeStoredBlocks(bytes), true);
   }
 
   return {
-    addCompressedEntry: (path, bytes) => addEntry(path, bytes, deflateSync(bytes)),
-    addUncompressedEntry: (path, bytes) => addEntry(path, bytes, encodeStoredBlocks(bytes)),
+    addEntry,
     finishArchive() {
       zip.end();
       return archiveSize;
