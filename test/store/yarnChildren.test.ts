@@ -1,5 +1,6 @@
 import { StorageError } from '@/storage/Repository';
 import { selectProjectCost } from '@/store/selectors/projectSelectors';
+import { selectStashEntries } from '@/store/selectors/yarnSelectors';
 
 import {
   createFiberPartFixture,
@@ -46,6 +47,24 @@ describe('updateYarn', () => {
       fiberParts: [{ id: 'fiber-1' }, { id: 'fiber-2' }],
       photos: [{ id: 'photo-1' }],
     });
+  });
+
+  test('does not rewrite fiberParts when the composition is unchanged', () => {
+    const { getState } = createStashStore();
+    const { fiberParts } = getState();
+
+    getState().updateYarn('yarn-1', { name: 'Fern' }, { fiberParts: [{ fiber: 'wool', percent: 100 }] });
+
+    expect(getState().fiberParts).toBe(fiberParts);
+  });
+
+  test('a changed fiber is in the search text', () => {
+    const { getState } = createStashStore();
+    selectStashEntries(getState());
+
+    getState().updateYarn('yarn-1', {}, { fiberParts: [{ fiber: 'silk', percent: 100 }] });
+
+    expect(selectStashEntries(getState())[0].searchText).toContain('silk');
   });
 
   test('replaces only the fiber parts of that yarn', () => {

@@ -5,6 +5,7 @@ import { removeYarn } from '@/domain/stash/removal';
 
 import type { ActionContext } from '../ActionContext';
 import { saveWithPhotos } from './saveWithPhotos';
+import { selectFiberParts } from '../selectors/yarnSelectors';
 
 type YarnInput = Omit<Yarn, 'id' | 'createdAt' | 'updatedAt'>;
 
@@ -32,10 +33,21 @@ export function createYarnActions(context: ActionContext): YarnActions {
     return [...otherParts, ...parts];
   }
 
+  function matchesStoredParts(yarnId: string, shares: readonly FiberShare[]): boolean {
+    const storedParts = selectFiberParts(getDatabase(), yarnId);
+    return (
+      storedParts.length === shares.length &&
+      storedParts.every(
+        ({ fiber, percent }, index) => fiber === shares[index]?.fiber && percent === shares[index].percent,
+      )
+    );
+  }
+
   function saveYarn(yarn: Yarn, { fiberParts, photoPaths }: YarnChildren = {}): void {
+    const hasFiberChanges = fiberParts && !matchesStoredParts(yarn.id, fiberParts);
     const changes = {
       yarns: upsertRecord(getDatabase().yarns, yarn),
-      ...(fiberParts && { fiberParts: replaceFiberParts(yarn.id, fiberParts) }),
+      ...(hasFiberChanges && { fiberParts: replaceFiberParts(yarn.id, fiberParts) }),
     };
     saveWithPhotos(context, changes, { ownerType: 'yarn', ownerId: yarn.id, photoPaths });
   }
