@@ -4,7 +4,7 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 const VARIANTS = {
   display: { sizeClass: 'text-display', font: 'serif', maxScale: 1.4 },
-  title: { sizeClass: 'text-title', font: 'serif', maxScale: 2 },
+  title: { sizeClass: 'text-title', font: 'serif', maxScale: 1.5 },
   heading: { sizeClass: 'text-heading', font: 'semibold', maxScale: 2 },
   body: { sizeClass: 'text-body', font: 'regular', maxScale: 2 },
   strong: { sizeClass: 'text-body', font: 'semibold', maxScale: 2 },

@@ -17,6 +17,7 @@ import { RecordList } from '@/components/common/layout/RecordList';
 import { Screen } from '@/components/common/layout/Screen';
 import { ScreenHeader } from '@/components/common/layout/ScreenHeader';
 import type { PixelChart } from '@/domain/schemas/pixelChart';
+import { useColumnCount } from '@/hooks/useColumnCount';
 import type { RouteProps } from '@/navigation/routes';
 import { useDatabase } from '@/providers/StoreContext';
 import { selectChartsNewestFirst } from '@/store/selectors/chartSelectors';
@@ -26,6 +27,7 @@ export function ChartsScreen({ navigation }: RouteProps<'Charts'>): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const charts = useDatabase(selectChartsNewestFirst);
+  const columnCount = useColumnCount();
   const listRef = useRef<FlashListRef<PixelChart>>(null);
   const openNewChartSheet = useNewChartSheet(null);
   const openChartMenu = useChartMenu({
@@ -46,9 +48,10 @@ export function ChartsScreen({ navigation }: RouteProps<'Charts'>): ReactNode {
       ) : (
         <>
           <RecordList
+            key={columnCount}
             ref={listRef}
             data={charts}
-            numColumns={2}
+            numColumns={columnCount}
             keyExtractor={(chart) => chart.id}
             renderItem={({ item: chart }) => (
               <ChartCard

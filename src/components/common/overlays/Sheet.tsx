@@ -63,7 +63,7 @@ export function Sheet({
             <View collapsable={false} className="px-4 pb-3 pt-2">
               <View className="mb-2.5 h-1 w-9 self-center rounded-pill bg-border" />
               <View className="flex-row items-center gap-2">
-                <AppText role="heading" variant="title" numberOfLines={2} className="flex-1">
+                <AppText role="heading" variant="title" numberOfLines={2} className="min-w-0 flex-1">
                   {title}
                 </AppText>
                 {headerActions}

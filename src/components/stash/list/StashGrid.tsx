@@ -1,17 +1,15 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/common/controls/FloatingAddButton';
 import { RecordList } from '@/components/common/layout/RecordList';
 import type { StashOrder } from '@/domain/schemas/settings';
 import type { StashEntry, StashFilter } from '@/domain/stash/stashList';
+import { useColumnCount } from '@/hooks/useColumnCount';
 import { useYarnAddedListener } from '@/hooks/useYarnAddedListener';
 import { SPACING } from '@/styles/theme';
 
 import { YarnCard } from './YarnCard';
-
-const SINGLE_COLUMN_FONT_SCALE = 1.3;
 
 interface StashGridProps {
   entries: StashEntry[];
@@ -21,9 +19,8 @@ interface StashGridProps {
 }
 
 export function StashGrid({ entries, filter, order }: StashGridProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
   const listRef = useRef<FlashListRef<StashEntry>>(null);
-  const columnCount = fontScale >= SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = useColumnCount();
 
   useEffect(() => {
     listRef.current?.scrollToTop();
