@@ -6,17 +6,15 @@ import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import Scan from 'lucide-react-native/icons/scan';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useIsSplitScreen } from '@/hooks/useIsSplitScreen';
 import type { ChartEditorStore, ChartTool } from '@/store/createChartEditorStore';
 
 import { PaletteBar } from './PaletteBar';
 import { ToolButton } from './ToolButton';
-
-/** In a window lower than this, such as a split screen, the panel shrinks to leave room for the chart. */
-const COMPACT_WINDOW_HEIGHT = 520;
 
 const TOOLS: { tool: ChartTool; icon: LucideIcon }[] = [
   { tool: 'paint', icon: Paintbrush },
@@ -32,7 +30,7 @@ interface ToolPanelProps {
 export function ToolPanel({ editor, onFit }: ToolPanelProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsSplitScreen();
   const selectedTool = useStore(editor, (state) => state.tool);
 
   return (

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { useIsSplitScreen } from '@/hooks/useIsSplitScreen';
+
 import { AppText } from '../AppText';
 import { YarnBall } from '../artwork/YarnBall';
 
@@ -18,6 +20,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ title, message, artwork, children }: EmptyStateProps): ReactNode {
   const { height } = useWindowDimensions();
+  const hasArtwork = !useIsSplitScreen();
   const artworkSize = Math.min(MAX_ARTWORK_SIZE, Math.round(height * ARTWORK_HEIGHT_RATIO));
 
   return (
@@ -25,13 +28,15 @@ export function EmptyState({ title, message, artwork, children }: EmptyStateProp
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow items-center justify-center px-8 py-4"
     >
-      <View
-        className="items-center justify-center overflow-hidden rounded-pill bg-tint"
-        style={{ width: artworkSize, height: artworkSize }}
-      >
-        {artwork ?? <YarnBall size="82%" />}
-      </View>
-      <AppText role="heading" variant="title" className="mt-5 text-center">
+      {hasArtwork && (
+        <View
+          className="mb-5 items-center justify-center overflow-hidden rounded-pill bg-tint"
+          style={{ width: artworkSize, height: artworkSize }}
+        >
+          {artwork ?? <YarnBall size="82%" />}
+        </View>
+      )}
+      <AppText role="heading" variant="title" className="text-center">
         {title}
       </AppText>
       <AppText tone="muted" className="mt-2 max-w-[300px] text-center">

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { Icon } from '@/components/common/Icon';
 import { countDays } from '@/domain/dates';
 import type { Project } from '@/domain/schemas/project';
 import { useToday } from '@/hooks/useCurrentTime';
+import { useIsSplitScreen } from '@/hooks/useIsSplitScreen';
 import { joinDetails } from '@/i18n/joinDetails';
 import { useLocale } from '@/providers/LocaleProvider';
 
@@ -21,6 +23,7 @@ export function SummaryHeading({ project }: SummaryHeadingProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const today = useToday();
+  const isSplitScreen = useIsSplitScreen();
   const { startDate, finishDate } = project;
 
   function formatPeriod(): string | null {
@@ -40,7 +43,7 @@ export function SummaryHeading({ project }: SummaryHeadingProps): ReactNode {
       <ProjectCover
         projectId={project.id}
         swatchSize="banner"
-        className="aspect-[17/10] w-full rounded-dialog"
+        className={clsx('w-full rounded-dialog', isSplitScreen ? 'h-24' : 'aspect-[17/10]')}
       />
       <View className="-mt-9 h-[70px] w-[70px] items-center justify-center rounded-pill border-[5px] border-background bg-primary">
         <Icon icon={Check} tone="on-primary" size={30} />
