@@ -10,10 +10,11 @@ const variants = ['en', 'zhHans', 'zhHant'].flatMap((language) =>
   ),
 );
 const largeTextVariant = { language: 'en', colorScheme: 'light', screenSize: 'regular', hasLargeText: true };
+const splitScreenVariant = { language: 'en', colorScheme: 'light', screenSize: 'split' };
 
 export default defineConfig({
   ...sharedConfig,
   testDir: 'screens',
   use: { ...sharedConfig.use, screenshotDirectory: path.join(ROOT_DIRECTORY, 'screenshots') },
-  projects: [...variants, largeTextVariant].map(createProject),
+  projects: [...variants, largeTextVariant, splitScreenVariant].map(createProject),
 });

@@ -1,5 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { MAX_DATA_FILE_BYTES } from '@/backup/limits';
+
 import { patchCentralHeader } from '../../test/fixtures/zipPatches';
 import {
   chooseFile,
@@ -58,6 +60,16 @@ test.describe('import', () => {
     await app.captureState('backup-import-warnings');
   });
 
+  test('validation', async ({ app, page, t }) => {
+    await app.openTab('settings');
+    await page.evaluate(() => {
+      File.prototype.arrayBuffer = () => new Promise(() => {});
+    });
+    await chooseFile(page, t('backup.import.action'), VALID_BACKUP);
+    await app.getText(t('backup.import.validating')).waitFor();
+    await app.captureState('backup-import-validating');
+  });
+
   test('progress', async ({ app, page, t }) => {
     await app.openTab('settings');
     await chooseFile(page, t('backup.import.action'), VALID_BACKUP);
@@ -109,15 +121,48 @@ test.describe('import', () => {
   });
 });
 
+async function openSettingsWithPhotos({ app, page, t }) {
+  await app.openScenario('empty');
+  await importFromSettings({ app, page, t }, VALID_BACKUP);
+  await app.restartApp();
+  await app.openTab('settings');
+}
+
+test.describe('export on iOS', () => {
+  test.use({ expectedErrorPattern: /injected failure/ });
+  test.beforeEach(openSettingsWithPhotos);
+
+  test('missing photo', async ({ app, page, t }) => {
+    await disruptSecondPhotoRead(page, 'rejected');
+    await app.pressRow(t('backup.export.action'));
+    await app.getText(t('backup.export.missingPhotos', { count: 1 })).waitFor();
+    await app.captureState('backup-export-missing-photo-ios');
+  });
+
+  test('size limit', async ({ app, page, t }) => {
+    await page.evaluate((byteCount) => {
+      TextEncoder.prototype.encode = () => new Uint8Array(byteCount);
+    }, MAX_DATA_FILE_BYTES + 1);
+    await app.pressRow(t('backup.export.action'));
+    await app.getText(t('backup.export.failure.tooLarge')).waitFor();
+    await app.captureState('backup-export-tooLarge');
+  });
+
+  test('unexpected error', async ({ app, page, t }) => {
+    await page.evaluate(() => {
+      TextEncoder.prototype.encode = () => {
+        throw new Error('injected failure');
+      };
+    });
+    await app.pressRow(t('backup.export.action'));
+    await app.getText(t('backup.export.failure.unexpected')).waitFor();
+    await app.captureState('backup-export-unexpected');
+  });
+});
+
 test.describe('export on Android', () => {
   test.use({ userAgent: 'Mozilla/5.0 (Linux; Android 15) Chrome/140.0 Mobile' });
-
-  test.beforeEach(async ({ app, page, t }) => {
-    await app.openScenario('empty');
-    await importFromSettings({ app, page, t }, VALID_BACKUP);
-    await app.restartApp();
-    await app.openTab('settings');
-  });
+  test.beforeEach(openSettingsWithPhotos);
 
   test('progress', async ({ app, page, t }) => {
     await disruptSecondPhotoRead(page, 'pending');

@@ -5,7 +5,11 @@ import { findChromium } from './findChromium';
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const BROWSER_LOCALES = { en: 'en-US', zhHans: 'zh-CN', zhHant: 'zh-TW' };
 
-const VIEWPORTS = { regular: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
+const VIEWPORTS = {
+  regular: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+  split: { width: 390, height: 400 },
+};
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 const baseURL = `http://localhost:${port}`;
 
