@@ -1,4 +1,4 @@
-import { createSelector, weakMapMemoize } from 'reselect';
+import { createSelector } from 'reselect';
 
 import type { Database } from '@/domain/database';
 import type { YarnUsage } from '@/domain/schemas/project';
@@ -31,9 +31,6 @@ export function selectYarnBalance(database: Database, yarnId: string | null): Ya
   return yarn && calculateYarnBalance(yarn, selectYarnUsages(database, yarn.id));
 }
 
-// Memoized by record identity, so that a save normalizes the text of only the changed yarn.
-const getSearchText = weakMapMemoize((yarn: Yarn, ...parts: FiberPart[]) => buildYarnSearchText(yarn, parts));
-
 export const selectStashEntries: (database: Database) => StashEntry[] = createSelector(
   [
     (database: Database) => database.yarns,
@@ -44,6 +41,6 @@ export const selectStashEntries: (database: Database) => StashEntry[] = createSe
     yarns.map((yarn) => ({
       yarn,
       balance: calculateYarnBalance(yarn, findUsagesByYarn(yarnUsages, yarn.id)),
-      searchText: getSearchText(yarn, ...findFiberPartsByYarn(fiberParts, yarn.id)),
+      searchText: buildYarnSearchText(yarn, findFiberPartsByYarn(fiberParts, yarn.id)),
     })),
 );
