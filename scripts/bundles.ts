@@ -10,12 +10,12 @@ interface Bundle {
 
 const PACKAGE_DIRECTORY = /^.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
-/** Reads the Hermes bundles that `expo export` wrote to dist/. */
+/** Reads the phone bundles that `expo export` wrote to dist/. */
 export function readBundles(): Bundle[] {
   return ['ios', 'android'].map((platform) => {
     const bundleDirectory = path.join('dist/_expo/static/js', platform);
-    const fileName = readdirSync(bundleDirectory).find((name) => name.endsWith('.hbc'));
-    if (!fileName) throw new Error(`no .hbc file in bundleDirectory=${bundleDirectory}`);
+    const fileName = readdirSync(bundleDirectory).find((name) => /\.(hbc|js)$/.test(name));
+    if (!fileName) throw new Error(`no .hbc or .js file in bundleDirectory=${bundleDirectory}`);
 
     const bundlePath = path.join(bundleDirectory, fileName);
     const sourceMap: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
