@@ -35,6 +35,7 @@ test('project photos', async ({ app, page, t }) => {
   await addPhotos({ app, page, t }, await createPhotoFiles(page, ['#7F9B63', '#EADFCB']));
   await app.captureState('photos-finish-summary');
   await app.pressButton(t('common.done'));
+  await app.captureState('photos-project-cover');
   await app.scrollToHeading(t('projects.notes.title'));
   await app.captureState('photos-project-detail');
   await app.pressButton(t('projects.notes.edit'));
